@@ -1,0 +1,3 @@
+from moggy.main import main
+
+main()

@@ -1,0 +1,126 @@
+"""Starts approved cards in order, as their project's slots become free."""
+
+import itertools
+from contextlib import suppress
+
+from sqlalchemy import select
+
+from moggy.agents.driver import Drivers, choose_default_agent
+from moggy.agents.models import Run, RunStatus
+from moggy.agents.prompts import build_prompt
+from moggy.agents.queries import find_latest_run, list_open_runs
+from moggy.agents.run_lifecycle import RunLifecycle
+from moggy.cards.models import Card
+from moggy.cards.service import CardService, StaleCardError
+from moggy.cards.states import CardAction, CardState
+from moggy.database import Database
+from moggy.user_environment import UserEnvironment
+
+
+class CardQueue:
+    def __init__(
+        self,
+        database: Database,
+        cards: CardService,
+        lifecycle: RunLifecycle,
+        drivers: Drivers,
+        user_environment: UserEnvironment,
+        max_running_cards: int,
+    ) -> None:
+        self._database = database
+        self._cards = cards
+        self._lifecycle = lifecycle
+        self._drivers = drivers
+        self._user_environment = user_environment
+        self._max_running_cards = max_running_cards
+
+    def drain(self) -> None:
+        with self._database.begin() as session:
+            approved_cards = session.scalars(
+                select(Card).where(Card.state == CardState.APPROVED).order_by(Card.updated_at)
+            ).all()
+        full_project_ids: set[str] = set()
+        for card in approved_cards:
+            if card.project_id in full_project_ids:
+                self._set_queue_reason(card, "Queued behind earlier cards")
+            elif blocking_run := self._find_blocking_run(card):
+                full_project_ids.add(card.project_id)
+                self._set_queue_reason(card, f"Next in line, after {blocking_run.agent_id}")
+            else:
+                with suppress(StaleCardError):  # The user cancelled the card meanwhile.
+                    self._start_card(card)
+
+    def _find_blocking_run(self, card: Card) -> Run | None:
+        with self._database.begin() as session:
+            open_runs = list_open_runs(session, card.project_id)
+        # The card's own previous run does not count: starting the card ends it.
+        busy_runs = [run for run in open_runs if run.holds_slot and run.card_id != card.id]
+        return busy_runs[0] if len(busy_runs) >= self._max_running_cards else None
+
+    def _set_queue_reason(self, card: Card, queue_reason: str) -> None:
+        if card.queue_reason != queue_reason:
+            with self._database.begin() as session:
+                session.add(card)
+                self._cards.update_details(session, card, queue_reason=queue_reason)
+
+    def _start_card(self, card: Card) -> None:
+        if card.attempt_count > 0:
+            # The user may have added the key or the program whose absence blocked the card.
+            self._user_environment.refresh()
+        agent_name, agent_id = self._reserve_agent(card)
+        run = self._create_run(card, agent_name, agent_id)
+        if failure_reason := self._lifecycle.launch_run(run):
+            with self._database.begin() as session:
+                self._lifecycle.fail_run(session, session.get_one(Run, run.id), failure_reason)
+
+    def _reserve_agent(self, card: Card) -> tuple[str, str]:
+        """Return an agent name and a free instance id, closing the runs that this replaces."""
+        with self._database.begin() as session:
+            session.add(card)
+            agent_name = self._choose_agent(card, find_latest_run(session, card.id))
+            open_runs = list_open_runs(session, card.project_id)
+            reserved_ids = {
+                run.agent_id
+                for run in open_runs
+                if run.card_id != card.id and (run.holds_slot or run.card.state != CardState.DONE)
+            }
+            instance_ids = (f"{agent_name}-{number}" for number in itertools.count(1))
+            agent_id = next(value for value in instance_ids if value not in reserved_ids)
+            for run in open_runs:
+                if run.card_id == card.id or run.agent_id == agent_id:
+                    self._lifecycle.close_run(session, run)
+        return agent_name, agent_id
+
+    def _choose_agent(self, card: Card, previous_run: Run | None) -> str:
+        if previous_run is not None and previous_run.conversation_id is not None:
+            return previous_run.agent_name
+        return (
+            card.agent_name
+            or card.project.agent_name
+            or choose_default_agent(self._drivers, self._user_environment.variables)
+        )
+
+    def _create_run(self, card: Card, agent_name: str, agent_id: str) -> Run:
+        """Move the card to In progress before the launch, so that a failure can block it."""
+        is_interactive = agent_name in self._drivers and self._drivers[agent_name].is_interactive
+        with self._database.begin() as session:
+            session.add(card)
+            previous_run = find_latest_run(session, card.id)
+            conversation_id = previous_run.conversation_id if previous_run else None
+            self._cards.apply_action(session, card, CardAction.START, agent_id)
+            card.agent_id = agent_id
+            card.attempt_count += 1
+            run = Run(
+                card=card,
+                attempt_number=card.attempt_count,
+                agent_name=agent_name,
+                agent_id=agent_id,
+                working_directory=card.project.root_path,
+                prompt=build_prompt(
+                    card, is_resumed=conversation_id is not None, has_tools=is_interactive
+                ),
+                conversation_id=conversation_id,
+                status=RunStatus.STARTING if is_interactive else RunStatus.WORKING,
+            )
+            session.add(run)
+        return run
