@@ -1,0 +1,64 @@
+import { expect, test } from './capture';
+
+test('board in the demo', async ({ app, capture }) => {
+  await capture('pairing-welcome');
+  await app.tap('Try the demo');
+  await capture('projects-demo');
+  await app.tap('Settings');
+  await capture('settings-demo');
+  await app.tap('Back');
+  await app.openProject('billing-api');
+  await capture('board-demo');
+  await app.tap(/^Move receipts/);
+  await capture('card-waiting');
+  await app.tap('Back');
+  await app.tap(/^Upgrade the payments/);
+  await capture('card-blocked');
+  await app.tap('Card actions');
+  await capture('card-menu');
+  await app.tap('Cancel card');
+  await capture('card-confirmation');
+  await app.tap('Keep it');
+  await app.tap('Back');
+  await capture('board-blocked');
+  await app.tap('Rejected and cancelled');
+  await capture('board-closed');
+  await app.tap('Back');
+  await app.tap('New proposal');
+  await app.tap('Add to board');
+  await capture('proposal-invalid');
+});
+
+test('board with a host', async ({ app, host, client, project, capture }) => {
+  await app.tap('Pair a computer');
+  await capture('pairing-form');
+  await app.submitPairing('192.168.1.9', '123456');
+  await capture('pairing-unreachable');
+  await app.submitPairing(host.url, await host.createPairingCode());
+  await app.openProject(project.name);
+  await capture('board-empty');
+  await client.createCard(
+    project.id,
+    `Rename ${'AVeryLongIdentifier'.repeat(5)}`,
+    'Details. '.repeat(400),
+  );
+  await capture('board-long-text');
+  await app.tap(/^Rename/);
+  await capture('card-long-text');
+  await app.tap('Back');
+  await host.stop();
+  await expect(app.getText(/^Offline/)).toBeVisible();
+  await capture('board-offline');
+  await app.tap('Rejected and cancelled');
+  await capture('board-closed-error');
+  await app.tap('Back');
+  await app.tap('Back');
+  await app.tap('Settings');
+  await capture('settings-offline');
+  await host.runMoggy(['project', 'remove', project.name, '--yes']);
+  await host.start();
+  await app.tap('Retry');
+  await app.tap('Back');
+  await expect(app.getText('No projects on this computer yet')).toBeVisible();
+  await capture('projects-empty');
+});

@@ -1,0 +1,30 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'nanoid',
+  // refractor and its dependencies
+  'refractor',
+  'hast[^/]*',
+  'parse-entities',
+  'property-information',
+  '[^/]*-separated-tokens',
+  'character-[^/]*',
+  'decode-named-character-reference',
+  'is-(alphanumerical|alphabetical|decimal|hexadecimal)',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['src'],
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['./dev/testing/setup.js'],
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+  testTimeout: 60_000,
+};

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFooterClearance, useFooterOffset } from '../hooks/useLayout';
+import { FOOTER_HEIGHT, GUTTER } from '../theme/measures';
+import { EdgeFade } from './EdgeFade';
+
+const MAX_CONTROLS_WIDTH = 480;
+
+/** The row of controls that floats over the bottom of a screen. */
+export function ScreenFooter({ children }: { children?: ReactNode }) {
+  const clearance = useFooterClearance();
+  const bottom = useFooterOffset();
+  return (
+    <>
+      {children ? <EdgeFade edge="bottom" height={clearance} /> : null}
+      <View style={[styles.footer, { bottom }]}>
+        <View style={[styles.row, children ? styles.controls : null]}>{children}</View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  row: {
+    width: '100%',
+    minHeight: FOOTER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 10,
+    pointerEvents: 'box-none',
+  },
+  controls: { maxWidth: MAX_CONTROLS_WIDTH },
+});

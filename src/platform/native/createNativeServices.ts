@@ -1,0 +1,41 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import axios from 'axios';
+import { Linking, Platform } from 'react-native';
+import { trigger } from 'react-native-haptic-feedback';
+
+import { generateKeyPair } from '../keyPair';
+import type { Services } from '../services';
+import { keychainStore } from './keychainStore';
+import { NativeQrScanner } from './NativeQrScanner';
+import { NativeWebViewHost } from './NativeWebViewHost';
+
+function getDeviceName(): string {
+  if (Platform.OS === 'android') {
+    return Platform.constants.Model;
+  }
+  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
+}
+
+export function createNativeServices(): Services {
+  return {
+    deviceName: getDeviceName(),
+    http: axios.create(),
+    createSocket: (url, token) =>
+      new WebSocket(url, undefined, { headers: { Authorization: `Bearer ${token}` } }),
+    storage: createAsyncStorage('moggy'),
+    secureStore: keychainStore,
+    generateKeyPair,
+    haptics: {
+      playLightImpact: () => trigger('impactLight'),
+      playSuccess: () => trigger('notificationSuccess'),
+    },
+    clipboard: {
+      readText: () => Clipboard.getString(),
+      writeText: text => Clipboard.setString(text),
+    },
+    openSystemSettings: () => Linking.openSettings(),
+    QrScanner: NativeQrScanner,
+    WebViewHost: NativeWebViewHost,
+  };
+}

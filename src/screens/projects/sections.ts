@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import type { ProjectRead } from '../../api/generated';
+import type { RootStackParams } from '../../navigation/routes';
+
+/** What `ProjectScreen` gives to each of its sections. */
+export type SectionProps = {
+  project: ProjectRead;
+  params: RootStackParams['Project'];
+  /** The section switcher, to pass on to `Screen`. */
+  footer: ReactNode;
+};

@@ -1,0 +1,13 @@
+/** Joins the present parts of a metadata line. */
+export function joinMetadata(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+/** Counts code points, as the host's length limits do. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}

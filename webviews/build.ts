@@ -1,0 +1,61 @@
+/** Bundles each webviews/PAGE/main.ts into one HTML string in src/generated/webviews/PAGE.ts. */
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { build } from 'esbuild';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../src/generated/webviews');
+
+/** Allows the page's own script and embedded data, and no network. */
+function createSecurityPolicy(script: string): string {
+  const scriptHash = createHash('sha256').update(script).digest('base64');
+  return [
+    "default-src 'none'",
+    `script-src 'sha256-${scriptHash}' 'wasm-unsafe-eval'`,
+    "style-src 'unsafe-inline'",
+    'img-src data: blob:',
+    'font-src data:',
+    "base-uri 'none'",
+    "form-action 'none'",
+  ].join('; ');
+}
+
+async function buildPage(entryPath: string): Promise<string> {
+  const { outputFiles } = await build({
+    entryPoints: [entryPath],
+    bundle: true,
+    minify: true,
+    format: 'iife',
+    target: ['safari15', 'chrome100'],
+    // Every supported WebView has destructuring, which esbuild cannot lower.
+    supported: { destructuring: true },
+    outdir: 'page',
+    write: false,
+    // Style sheets list woff2 first, so the older font formats are left out.
+    loader: { '.woff2': 'dataurl', '.woff': 'empty', '.ttf': 'empty' },
+    logLevel: 'error',
+  });
+  const getOutput = (extension: string) =>
+    outputFiles.find(file => file.path.endsWith(extension))?.text ?? '';
+  // An HTML parser would treat this sequence inside a script as the start of a comment.
+  const script = getOutput('.js').replaceAll('<!--', '\\x3c!--');
+  return `<!doctype html><html lang="en"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${createSecurityPolicy(script)}">
+<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
+<style>${getOutput('.css')}</style></head><body><script>${script}</script></body></html>`;
+}
+
+async function buildPages(): Promise<void> {
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  for (const pageName of readdirSync(__dirname)) {
+    const entryPath = path.join(__dirname, pageName, 'main.ts');
+    if (existsSync(entryPath)) {
+      // Metro loads a named import on first use, so a page costs nothing until it is shown.
+      const source = `export const HTML: string = ${JSON.stringify(await buildPage(entryPath))};\n`;
+      writeFileSync(path.join(OUTPUT_DIRECTORY, `${pageName}.ts`), source);
+    }
+  }
+}
+
+buildPages();
