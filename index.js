@@ -7,10 +7,10 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { name as appName } from './app.json';
 import { App } from './src/App';
 import { createNativeServices } from './src/platform/native/createNativeServices';
-import { SessionManager } from './src/session/SessionManager';
+import { startApp } from './src/startApp';
 
 const services = createNativeServices();
-const sessionManager = new SessionManager(services);
+const sessionManager = startApp(services);
 
 function Root() {
   return (

@@ -2,9 +2,11 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 
+import { AssistantProvider } from './assistant/AssistantProvider';
 import { DemoBanner } from './components/DemoBanner';
 import { OverlayProvider } from './components/overlays/OverlayProvider';
 import { RootNavigator } from './navigation/RootNavigator';
+import { NotificationOverlay } from './notifications/NotificationOverlay';
 import { SessionContext } from './session/SessionContext';
 import type { Session } from './session/SessionManager';
 import { refetchQueries } from './store/synchronizeStore';
@@ -23,12 +25,17 @@ export function SessionRoot({ session }: { session: Session }) {
     return () => subscription.remove();
   }, [session]);
 
-  const navigator = <RootNavigator />;
+  const navigator = (
+    <AssistantProvider>
+      <RootNavigator />
+    </AssistantProvider>
+  );
   return (
     <SessionContext.Provider value={session}>
       <Provider store={session.store}>
         <OverlayProvider>
           {session.mode === 'demo' ? <DemoBanner>{navigator}</DemoBanner> : navigator}
+          <NotificationOverlay />
         </OverlayProvider>
       </Provider>
     </SessionContext.Provider>

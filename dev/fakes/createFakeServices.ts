@@ -1,6 +1,9 @@
 import axios, { AxiosError } from 'axios';
 
 import type { KeyValueStore, Services } from '../../src/platform/services';
+import { createFakeAssistantServices } from './createFakeAssistantServices';
+import { createFakeNotificationServices } from './createFakeNotificationServices';
+import { createFakeWatchServices } from './createFakeWatchServices';
 import { FakeQrScanner } from './FakeQrScanner';
 import { FakeWebViewHost } from './FakeWebViewHost';
 
@@ -21,6 +24,9 @@ export function createMemoryStore(): KeyValueStore {
 export function createFakeServices(): Services {
   let clipboardText = '';
   return {
+    ...createFakeAssistantServices(),
+    ...createFakeNotificationServices(),
+    ...createFakeWatchServices(),
     deviceName: 'Test phone',
     http: axios.create({
       adapter: () => Promise.reject(new AxiosError('No network', AxiosError.ERR_NETWORK)),

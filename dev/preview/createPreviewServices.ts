@@ -3,6 +3,8 @@ import axios, { AxiosError } from 'axios';
 import { generateKeyPair } from '../../src/platform/keyPair';
 import type { KeyValueStore, Services } from '../../src/platform/services';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { createPreviewAssistantServices } from './createPreviewAssistantServices';
+import { createPreviewNotificationServices } from './createPreviewNotificationServices';
 import { PreviewWebViewHost } from './PreviewWebViewHost';
 
 const LOOPBACK_URL = /^(?:http|ws):\/\/(?:127\.0\.0\.1|localhost):(\d+)/;
@@ -28,6 +30,8 @@ export function createPreviewServices(): Services {
   http.interceptors.request.use(config => ({ ...config, baseURL: getProxyPath(config.baseURL!) }));
   return {
     ...createFakeServices(),
+    ...createPreviewAssistantServices(),
+    ...createPreviewNotificationServices(),
     deviceName: 'Browser preview',
     http,
     createSocket: (url, token) => new WebSocket(getProxyPath(url), ['bearer', token]),

@@ -2,7 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../../src/App';
-import { SessionManager } from '../../src/session/SessionManager';
+import { startApp } from '../../src/startApp';
 import { createPreviewServices } from './createPreviewServices';
 
 const PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
@@ -12,7 +12,7 @@ const services = createPreviewServices();
 createRoot(document.getElementById('root')!).render(
   <SafeAreaProvider>
     <SafeAreaInsetsContext.Provider value={PHONE_INSETS}>
-      <App services={services} sessionManager={new SessionManager(services)} />
+      <App services={services} sessionManager={startApp(services)} />
     </SafeAreaInsetsContext.Provider>
   </SafeAreaProvider>,
 );

@@ -8,7 +8,7 @@ import { createDemoTransport } from '../../src/demo/createDemoTransport';
 import type { DemoHost } from '../../src/demo/DemoHost';
 import type { Services } from '../../src/platform/services';
 import { type Pairing, PAIRING_KEY } from '../../src/session/pairing';
-import { SessionManager } from '../../src/session/SessionManager';
+import { startApp } from '../../src/startApp';
 import { createFakeServices } from '../fakes/createFakeServices';
 
 export const TEST_PAIRING: Pairing = {
@@ -69,7 +69,7 @@ export async function createPairedServices(
 }
 
 export async function renderApp(services: Services = createFakeServices()) {
-  const sessionManager = new SessionManager(services);
+  const sessionManager = startApp(services);
   render(<App services={services} sessionManager={sessionManager} />);
   await act(() => jest.advanceTimersByTimeAsync(50));
   const user = userEvent.setup();

@@ -27,6 +27,10 @@ export class AppDriver {
     await this.getButton(name).click();
   }
 
+  async selectTab(name: string | RegExp): Promise<void> {
+    await this.page.getByRole('tab', { name, exact: true }).click();
+  }
+
   async submitPairing(address: string, code: string): Promise<void> {
     await this.getField('Address').fill(address);
     await this.getField('Pairing code').fill(code);

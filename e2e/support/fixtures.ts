@@ -26,7 +26,6 @@ type Fixtures = {
 };
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from the pattern.
   async host({}, provide) {
     const host = await DevelopmentHost.create({ stepSeconds: 0.3 });
     await provide(host);

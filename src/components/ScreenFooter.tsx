@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AssistantButton } from '../assistant/AssistantButton';
 import { useFooterClearance, useFooterOffset } from '../hooks/useLayout';
 import { FOOTER_HEIGHT, GUTTER } from '../theme/measures';
 import { EdgeFade } from './EdgeFade';
 
 const MAX_CONTROLS_WIDTH = 480;
 
-/** The row of controls that floats over the bottom of a screen. */
+/** The row of controls that floats over the bottom of a screen. It ends with the cat button. */
 export function ScreenFooter({ children }: { children?: ReactNode }) {
   const clearance = useFooterClearance();
   const bottom = useFooterOffset();
@@ -15,7 +16,10 @@ export function ScreenFooter({ children }: { children?: ReactNode }) {
     <>
       {children ? <EdgeFade edge="bottom" height={clearance} /> : null}
       <View style={[styles.footer, { bottom }]}>
-        <View style={[styles.row, children ? styles.controls : null]}>{children}</View>
+        <View style={[styles.row, children ? styles.controls : null]}>
+          {children}
+          <AssistantButton />
+        </View>
       </View>
     </>
   );

@@ -1,4 +1,11 @@
-import { type Ref, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import {
+  type Ref,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useServices } from '../platform/ServicesContext';
@@ -32,11 +39,11 @@ export function WebViewPage<ToPage, FromPage>({
   const isDark = useIsDark();
   const { fontScale } = useWindowDimensions();
 
-  function postEnvelope(envelope: PageEnvelope<ToPage>) {
+  const postEnvelope = useCallback((envelope: PageEnvelope<ToPage>) => {
     if (isReadyRef.current) {
       hostRef.current?.postMessage(JSON.stringify(envelope));
     }
-  }
+  }, []);
 
   const postTheme = () => postEnvelope({ kind: 'theme', theme: { palette, isDark, fontScale } });
   const handleThemeChange = useEffectEvent(postTheme);
@@ -44,7 +51,7 @@ export function WebViewPage<ToPage, FromPage>({
   useImperativeHandle(
     ref,
     () => ({ send: message => postEnvelope({ kind: 'message', message }) }),
-    [],
+    [postEnvelope],
   );
 
   function handleMessage(data: string) {

@@ -1,8 +1,11 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
+import { notificationScreens } from '../notifications/notificationScreens';
 import { CardDetailScreen } from '../screens/board/CardDetailScreen';
 import { ClosedCardsScreen } from '../screens/board/ClosedCardsScreen';
 import { NewProposalScreen } from '../screens/board/NewProposalScreen';
+import { fileScreens } from '../screens/files/fileScreens';
+import { gitScreens } from '../screens/git/gitScreens';
 import { PairingScreen } from '../screens/pairing/PairingScreen';
 import { WelcomeScreen } from '../screens/pairing/WelcomeScreen';
 import { ProjectScreen } from '../screens/projects/ProjectScreen';
@@ -38,6 +41,9 @@ export function RootNavigator() {
             <Stack.Screen name="NewProposal" component={NewProposalScreen} />
             <Stack.Screen name="ClosedCards" component={ClosedCardsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            {gitScreens}
+            {fileScreens}
+            {notificationScreens}
           </>
         )}
       </Stack.Navigator>

@@ -1,7 +1,10 @@
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { AssistantServices } from './assistantServices';
 import type { KeyPair } from './keyPair';
+import type { NotificationServices } from './notificationServices';
+import type { WatchServices } from './watchServices';
 import type { WebViewHostProps } from './webViewHost';
 
 export type KeyValueStore = {
@@ -16,7 +19,9 @@ export type QrScannerProps = {
 };
 
 /** Everything that differs between a phone, the browser preview and a test. */
-export type Services = {
+export type Services = CoreServices & AssistantServices & NotificationServices & WatchServices;
+
+type CoreServices = {
   deviceName: string;
   http: AxiosInstance;
   createSocket(url: string, token: string): WebSocket;

@@ -12,6 +12,7 @@ from moggy.agents import router as agents
 from moggy.agents.driver import Drivers
 from moggy.agents.factory import create_dispatcher
 from moggy.agents.scheduling import create_scheduler, run_dispatcher
+from moggy.assistant import router as assistant
 from moggy.cards import router as cards
 from moggy.cards.schemas import ProjectsChangedFrame
 from moggy.core_services import CoreServices
@@ -19,8 +20,12 @@ from moggy.devices import router as devices
 from moggy.devices.dependencies import authenticate_device
 from moggy.events import router as events
 from moggy.exception_handlers import add_exception_handlers
+from moggy.files import router as files
+from moggy.git import router as git
+from moggy.notifications import router as notifications
 from moggy.request_limits import RequestSizeMiddleware
 from moggy.schemas import ErrorBody
+from moggy.terminal import router as terminal
 from moggy.tmux import TmuxServer
 from moggy.user_environment import UserEnvironment
 
@@ -29,6 +34,11 @@ AUTHENTICATED_ROUTERS = (
     events.router,
     cards.router,
     agents.router,
+    git.router,
+    files.router,
+    terminal.router,
+    assistant.router,
+    notifications.router,
 )
 
 

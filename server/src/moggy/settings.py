@@ -2,9 +2,10 @@
 
 import tomllib
 from pathlib import Path
+from typing import Literal
 
 from platformdirs import user_data_path
-from pydantic import BaseModel, ConfigDict, Field, ValidationError
+from pydantic import BaseModel, ConfigDict, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from moggy.errors import InvalidInputError
@@ -20,6 +21,28 @@ class AgentSettings(BaseModel):
     arguments: list[str] = []
 
 
+class StewardSettings(BaseModel):
+    model_config = ConfigDict(extra="forbid")
+
+    # None selects the first installed built-in agent.
+    agent: str | None = None
+    timeout_seconds: float = Field(default=180, gt=0)
+
+
+class EmailSettings(BaseModel):
+    model_config = ConfigDict(extra="forbid", hide_input_in_errors=True)
+
+    host: str
+    port: int | None = Field(default=None, ge=1, le=65535)
+    security: Literal["starttls", "tls"] = "starttls"
+    username: str | None = None
+    password: SecretStr | None = None
+    # A PEM file of certificate authorities, for a server with a private certificate.
+    ca_file: Path | None = None
+    sender: str
+    recipient: str
+
+
 class Settings(BaseModel):
     model_config = ConfigDict(extra="forbid", hide_input_in_errors=True)
 
@@ -27,7 +50,10 @@ class Settings(BaseModel):
     database_url: str | None = Field(default=None, repr=False)
     port: int = Field(default=DEFAULT_PORT, ge=0, le=65535)
     max_running_cards: int = Field(default=1, ge=1)
+    prevent_sleep: bool = True
     agents: dict[str, AgentSettings] = {}
+    steward: StewardSettings = StewardSettings()
+    email: EmailSettings | None = None
 
     @property
     def config_path(self) -> Path:

@@ -6,6 +6,9 @@ import { trigger } from 'react-native-haptic-feedback';
 
 import { generateKeyPair } from '../keyPair';
 import type { Services } from '../services';
+import { createNativeAssistantServices } from './createNativeAssistantServices';
+import { createNativeNotificationServices } from './createNativeNotificationServices';
+import { createNativeWatchServices } from './createNativeWatchServices';
 import { keychainStore } from './keychainStore';
 import { NativeQrScanner } from './NativeQrScanner';
 import { NativeWebViewHost } from './NativeWebViewHost';
@@ -19,6 +22,9 @@ function getDeviceName(): string {
 
 export function createNativeServices(): Services {
   return {
+    ...createNativeAssistantServices(),
+    ...createNativeNotificationServices(),
+    ...createNativeWatchServices(),
     deviceName: getDeviceName(),
     http: axios.create(),
     createSocket: (url, token) =>

@@ -7,7 +7,8 @@ import { EmptyState, ErrorState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { selectWaitingCount } from '../../store/boardSelectors';
 import { useAppSelector, useIsOnline } from '../../store/hooks';
-import { formatCount } from '../../utils/text';
+import { formatCount, joinMetadata } from '../../utils/text';
+import { useBranchName } from '../git/useBranchName';
 import type { SectionProps } from '../projects/sections';
 import { BoardColumns } from './BoardColumns';
 
@@ -25,6 +26,7 @@ export function BoardSection({ project, params, footer }: SectionProps) {
   const { error, refetch } = useListCardsQuery({ projectId });
   const isLoaded = useAppSelector(state => projectId in state.board.doneCursors);
   const waitingCount = useAppSelector(state => selectWaitingCount(state, projectId));
+  const branchName = useBranchName(projectId);
   const refreshBoard = useCallback(async () => refetch(), [refetch]);
   const openProposalForm = () => navigation.navigate('NewProposal', { projectId });
 
@@ -54,7 +56,7 @@ export function BoardSection({ project, params, footer }: SectionProps) {
   return (
     <Screen
       title={project.name}
-      subtitle={describeActivity(project.counts.inProgress, waitingCount)}
+      subtitle={joinMetadata(branchName, describeActivity(project.counts.inProgress, waitingCount))}
       footer={footer}
       actions={
         <>

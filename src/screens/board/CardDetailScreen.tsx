@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type CardRead, useGetCardQuery } from '../../api/generated';
 import { getErrorCode } from '../../api/HostError';
+import { useAssistantFocus } from '../../assistant/useAssistantFocus';
 import { AppText } from '../../components/AppText';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -15,6 +16,7 @@ import { selectCard, selectProject } from '../../store/boardSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { joinMetadata } from '../../utils/text';
 import { formatAge } from '../../utils/time';
+import { CardChangedFiles } from '../git/CardChangedFiles';
 import { describeOrigin } from './cardAppearance';
 import { CardButtons, hasCardButtons } from './CardButtons';
 import { CardHistory } from './CardHistory';
@@ -27,6 +29,7 @@ export function CardDetailScreen({ route, navigation }: ScreenProps<'CardDetail'
   const { error, isSuccess, isFetching, refetch } = useGetCardQuery({ cardId });
   const card = useAppSelector(state => selectCard(state, cardId));
   const projectName = useAppSelector(state => selectProject(state, projectId)?.name);
+  useAssistantFocus({ projectId, cardId });
 
   function renderContent() {
     if (card) {
@@ -91,6 +94,7 @@ function CardContent({ card }: { card: CardRead }) {
           </AppText>
         </>
       )}
+      {hasRun && <CardChangedFiles card={card} />}
       {hasRun && <CardLog card={card} />}
       <CardHistory card={card} />
     </>

@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AssistantButton } from '../../assistant/AssistantButton';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CatMark } from '../../components/CatMark';
@@ -68,12 +69,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         ))}
       </View>
       <Button label="Pair a computer" size="large" onPress={() => navigation.navigate('Pairing')} />
-      <Button
-        label="Try the demo"
-        size="large"
-        variant="secondary"
-        onPress={() => sessionManager.enterDemo()}
-      />
+      <View style={styles.lastRow}>
+        <Button
+          style={styles.demoButton}
+          label="Try the demo"
+          size="large"
+          variant="secondary"
+          onPress={() => sessionManager.enterDemo()}
+        />
+        <AssistantButton />
+      </View>
     </ScrollView>
   );
 }
@@ -108,4 +113,6 @@ const useStyles = createStyleHook(palette => ({
     justifyContent: 'center',
   },
   highlightTexts: { flex: 1 },
+  lastRow: { flexDirection: 'row', gap: 10 },
+  demoButton: { flex: 1 },
 }));

@@ -1,3 +1,4 @@
+import { useAssistantFocus } from '../../assistant/useAssistantFocus';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
@@ -5,9 +6,21 @@ import type { ScreenProps } from '../../navigation/routes';
 import { selectProject } from '../../store/boardSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { BoardSection } from '../board/BoardSection';
+import { FilesSection } from '../files/FilesSection';
+import { GitSection } from '../git/GitSection';
+import { TerminalSection } from '../terminal/TerminalSection';
+import { SectionSwitcher } from './SectionSwitcher';
+
+const SECTIONS = {
+  board: BoardSection,
+  git: GitSection,
+  files: FilesSection,
+  terminal: TerminalSection,
+};
 
 export function ProjectScreen({ route: { params }, navigation }: ScreenProps<'Project'>) {
   const project = useAppSelector(state => selectProject(state, params.projectId));
+  useAssistantFocus({ projectId: params.projectId });
   if (project === undefined) {
     return (
       <Screen title="Project" footer={<ScreenFooter />}>
@@ -20,7 +33,17 @@ export function ProjectScreen({ route: { params }, navigation }: ScreenProps<'Pr
       </Screen>
     );
   }
-  return (
-    <BoardSection key={project.id} project={project} params={params} footer={<ScreenFooter />} />
+  const sectionName = params.section ?? 'board';
+  const Section = SECTIONS[sectionName];
+  const footer = (
+    <ScreenFooter>
+      <SectionSwitcher
+        selectedName={sectionName}
+        onSelect={section =>
+          navigation.setParams({ section, focusedCardId: undefined, agentId: undefined })
+        }
+      />
+    </ScreenFooter>
   );
+  return <Section key={project.id} project={project} params={params} footer={footer} />;
 }

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { version } from '../../../package.json';
+import { AssistantSettings } from '../../assistant/AssistantSettings';
 import { AppText } from '../../components/AppText';
 import { Group } from '../../components/Group';
 import { Screen } from '../../components/Screen';
@@ -8,6 +9,7 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SwitchRow } from '../../components/SwitchRow';
+import { NotificationSettingsGroup } from '../../notifications/NotificationSettingsGroup';
 import { useSession, useSessionManager } from '../../session/SessionContext';
 import { ComputerSettings } from './ComputerSettings';
 
@@ -18,6 +20,8 @@ export function SettingsScreen() {
     <Screen title="Settings" footer={<ScreenFooter />}>
       <ScrollContent>
         <ComputerSettings />
+        <NotificationSettingsGroup />
+        <AssistantSettings />
         <SectionLabel label="Explore" />
         <Group>
           <SwitchRow

@@ -1,0 +1,5 @@
+import type { AssistantServices } from '../../src/platform/assistantServices';
+
+export function createFakeAssistantServices(): AssistantServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NotificationServices } from '../../src/platform/notificationServices';
+
+export function createFakeNotificationServices(): NotificationServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WatchServices } from '../../src/platform/watchServices';
+
+export function createFakeWatchServices(): WatchServices {
+  return {};
+}

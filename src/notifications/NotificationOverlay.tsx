@@ -1,0 +1,3 @@
+export function NotificationOverlay() {
+  return null;
+}

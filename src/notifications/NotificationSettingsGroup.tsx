@@ -1,0 +1,3 @@
+export function NotificationSettingsGroup() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { AssistantServices } from '../assistantServices';
+
+export function createNativeAssistantServices(): AssistantServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WatchServices } from '../watchServices';
+
+export function createNativeWatchServices(): WatchServices {
+  return {};
+}

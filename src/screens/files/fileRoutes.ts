@@ -1,0 +1,3 @@
+export type FileStackParams = {
+  FileViewer: { projectId: string; path: string; line?: number };
+};

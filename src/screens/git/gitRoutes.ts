@@ -1,0 +1,4 @@
+export type GitStackParams = {
+  CommitDetail: { projectId: string; hash: string };
+  FileHistory: { projectId: string; path: string };
+};

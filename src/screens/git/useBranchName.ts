@@ -1,0 +1,3 @@
+export function useBranchName(_projectId: string): string | undefined {
+  return undefined;
+}
