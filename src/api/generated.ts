@@ -87,6 +87,59 @@ const injectedRtkApi = api.injectEndpoints({
     getCardLog: build.query<GetCardLogApiResponse, GetCardLogApiArg>({
       query: queryArg => ({ url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/log` }),
     }),
+    getStewardInfo: build.query<GetStewardInfoApiResponse, GetStewardInfoApiArg>({
+      query: () => ({ url: `/assistant` }),
+    }),
+    listAssistantMessages: build.query<
+      ListAssistantMessagesApiResponse,
+      ListAssistantMessagesApiArg
+    >({
+      query: queryArg => ({
+        url: `/assistant/messages`,
+        params: {
+          projectId: queryArg.projectId,
+          before: queryArg.before,
+        },
+      }),
+    }),
+    askSteward: build.mutation<AskStewardApiResponse, AskStewardApiArg>({
+      query: queryArg => ({
+        url: `/assistant/messages`,
+        method: 'POST',
+        body: queryArg.questionCreate,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    getAnswer: build.query<GetAnswerApiResponse, GetAnswerApiArg>({
+      query: queryArg => ({
+        url: `/assistant/answers/${encodeURIComponent(String(queryArg.answerId))}`,
+      }),
+    }),
+    stopAnswer: build.mutation<StopAnswerApiResponse, StopAnswerApiArg>({
+      query: queryArg => ({
+        url: `/assistant/answers/${encodeURIComponent(String(queryArg.answerId))}/stop`,
+        method: 'POST',
+      }),
+    }),
+    retryAnswer: build.mutation<RetryAnswerApiResponse, RetryAnswerApiArg>({
+      query: queryArg => ({
+        url: `/assistant/answers/${encodeURIComponent(String(queryArg.answerId))}/retry`,
+        method: 'POST',
+        body: queryArg.answerRetryRequest,
+      }),
+    }),
+    uploadAttachment: build.mutation<UploadAttachmentApiResponse, UploadAttachmentApiArg>({
+      query: queryArg => ({
+        url: `/assistant/attachments/${encodeURIComponent(String(queryArg.attachmentId))}`,
+        method: 'PUT',
+        body: queryArg.bodyUploadAttachment,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
     serverFrameserverFrameGet: build.query<
       ServerFrameserverFrameGetApiResponse,
       ServerFrameserverFrameGetApiArg
@@ -162,6 +215,37 @@ export type ListAgentOptionsApiArg = {
 export type GetCardLogApiResponse = /** status 200 Successful Response */ CardLog;
 export type GetCardLogApiArg = {
   cardId: string;
+};
+export type GetStewardInfoApiResponse = /** status 200 Successful Response */ StewardInfo;
+export type GetStewardInfoApiArg = void;
+export type ListAssistantMessagesApiResponse = /** status 200 Successful Response */ MessagePage;
+export type ListAssistantMessagesApiArg = {
+  projectId: string;
+  before?: number | null;
+};
+export type AskStewardApiResponse = /** status 200 Successful Response */ Exchange;
+export type AskStewardApiArg = {
+  projectId: string;
+  questionCreate: QuestionCreate;
+};
+export type GetAnswerApiResponse = /** status 200 Successful Response */ AssistantMessage;
+export type GetAnswerApiArg = {
+  answerId: string;
+};
+export type StopAnswerApiResponse = /** status 200 Successful Response */ AssistantMessage;
+export type StopAnswerApiArg = {
+  answerId: string;
+};
+export type RetryAnswerApiResponse = /** status 200 Successful Response */ AssistantMessage;
+export type RetryAnswerApiArg = {
+  answerId: string;
+  answerRetryRequest: AnswerRetryRequest;
+};
+export type UploadAttachmentApiResponse = /** status 200 Successful Response */ AttachmentRead;
+export type UploadAttachmentApiArg = {
+  attachmentId: string;
+  projectId: string;
+  bodyUploadAttachment: BodyUploadAttachment;
 };
 export type ServerFrameserverFrameGetApiResponse =
   /** status 200 Successful Response */ ServerFrame;
@@ -271,6 +355,85 @@ export type AgentOptionList = {
 export type CardLog = {
   text: string;
 };
+export type StewardInfo = {
+  /** Null if answers come from the records alone. */
+  agentName: string | null;
+  /** Why the agent named in config.toml cannot answer. */
+  problem: string | null;
+};
+export type MessageRole = 'user' | 'steward';
+export type MessageStatus = 'answering' | 'sent' | 'stopped' | 'failed';
+export type CodeQuote = {
+  path: string;
+  startLine: number;
+  endLine: number;
+  text: string;
+};
+export type AttachmentRead = {
+  id: string;
+  mime: string;
+  bytes: number;
+  thumbnailUri: string | null;
+};
+export type AnswerSource = {
+  kind: 'card' | 'commit' | 'file';
+  /** A card id, a commit hash or a project-relative path. */
+  reference: string;
+  label: string;
+  lineNumber: number | null;
+  cardState: CardState | null;
+};
+export type AssistantMessage = {
+  id: string;
+  sequenceNumber: number;
+  projectId: string;
+  role: MessageRole;
+  status: MessageStatus;
+  text: string;
+  revision: number;
+  createdAt: string;
+  quotes: CodeQuote[];
+  attachments: AttachmentRead[];
+  questionId: string | null;
+  /** Null for an answer from the records alone. */
+  agentName: string | null;
+  sources: AnswerSource[];
+  failureReason: string | null;
+};
+export type MessagePage = {
+  /** Oldest first. */
+  messages: AssistantMessage[];
+  hasOlder: boolean;
+};
+export type Exchange = {
+  question: AssistantMessage;
+  answer: AssistantMessage;
+};
+export type ScreenFocus = {
+  cardId?: string | null;
+  path?: string | null;
+  commitHash?: string | null;
+};
+export type QuestionCreate = {
+  /** Chosen by the client, so that a repeated request asks once. */
+  id: string;
+  text?: string;
+  quotes?: CodeQuote[];
+  attachmentIds?: string[];
+  focus?: ScreenFocus;
+};
+export type AnswerRetryRequest = {
+  /** The failed revision. A repeated request restarts nothing. */
+  revision: number;
+};
+export type BodyUploadAttachment = {
+  photo: Blob;
+  thumbnailUri?: string | null;
+};
+export type AssistantMessageFrame = {
+  type: 'assistant.message';
+  message: AssistantMessage;
+};
 export type CardDeletedFrame = {
   type: 'card.deleted';
   cardId: string;
@@ -293,6 +456,9 @@ export type ProjectsChangedFrame = {
   type: 'projects.changed';
 };
 export type ServerFrame =
+  | ({
+      type: 'assistant.message';
+    } & AssistantMessageFrame)
   | ({
       type: 'card.deleted';
     } & CardDeletedFrame)
@@ -337,6 +503,16 @@ export const {
   useLazyListAgentOptionsQuery,
   useGetCardLogQuery,
   useLazyGetCardLogQuery,
+  useGetStewardInfoQuery,
+  useLazyGetStewardInfoQuery,
+  useListAssistantMessagesQuery,
+  useLazyListAssistantMessagesQuery,
+  useAskStewardMutation,
+  useGetAnswerQuery,
+  useLazyGetAnswerQuery,
+  useStopAnswerMutation,
+  useRetryAnswerMutation,
+  useUploadAttachmentMutation,
   useServerFrameserverFrameGetQuery,
   useLazyServerFrameserverFrameGetQuery,
   useClientFrameclientFrameGetQuery,
