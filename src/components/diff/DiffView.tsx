@@ -1,0 +1,148 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+
+import { TEXT_STYLES } from '../../theme/measures';
+import { createStyleHook } from '../../theme/useTheme';
+import { buildRows, type DiffRow, getRowKey } from './buildRows';
+import { CodeRow } from './CodeRow';
+import { createExcerpt, type Excerpt } from './createExcerpt';
+import { GapExpander } from './GapExpander';
+import { HunkHeader } from './HunkHeader';
+import { parseHunk } from './parseHunk';
+import { SelectionBar } from './SelectionBar';
+import { getLanguage } from './syntax';
+import { type LineLoader, useExpandedLines } from './useExpandedLines';
+import { useRowSelection } from './useRowSelection';
+
+const CHARACTER_WIDTH = TEXT_STYLES.code.fontSize * 0.61;
+/** The line number, the marker and the padding, in characters. */
+const GUTTER_LENGTH = 12;
+/** Longer lines wrap even with wrapping off, which bounds the width of the native list. */
+const MAX_UNWRAPPED_LENGTH = 400;
+
+export type DiffViewProps = {
+  /** Selects the syntax colours. */
+  path: string;
+  /** Unified hunks, each from its "@@" line on. A new array collapses the expanded context. */
+  hunks: readonly string[];
+  /** Side-by-side lines always wrap. */
+  isSideBySide?: boolean;
+  isWrapped?: boolean;
+  /** The number of lines on the new side. */
+  lineCount?: number;
+  /** Returns lines of the new side. Without it, the context cannot be expanded. */
+  loadLines?: LineLoader;
+  renderHunkAction?(hunkIndex: number): ReactNode;
+  onQuote?(excerpt: Excerpt): void;
+  header?: ReactElement;
+  footer?: ReactElement;
+  /** The height that floating controls cover. */
+  bottomInset?: number;
+};
+
+/** One file's diff as virtualized native rows. It fills its parent. */
+export function DiffView({
+  path,
+  hunks: patches,
+  isSideBySide = false,
+  isWrapped = true,
+  lineCount,
+  loadLines,
+  renderHunkAction,
+  onQuote,
+  header,
+  footer,
+  bottomInset = 0,
+}: DiffViewProps) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const [viewportWidth, setViewportWidth] = useState<number>();
+  const language = useMemo(() => getLanguage(path), [path]);
+  const hunks = useMemo(() => patches.map(parseHunk), [patches]);
+  const { expandedLines, expandRange } = useExpandedLines(patches, loadLines);
+  const rows = useMemo(
+    () => buildRows(hunks, { isSideBySide, expandedLines, lineCount }),
+    [hunks, isSideBySide, expandedLines, lineCount],
+  );
+  const { selectedRange, toggleRow, clearSelection } = useRowSelection(rows);
+
+  const lastHunk = hunks.at(-1);
+  const maxLineNumber = Math.max(lineCount ?? 0, lastHunk?.oldEnd ?? 0, lastHunk?.newEnd ?? 0);
+  const digitCount = String(maxLineNumber).length;
+  const maxLineLength = hunks.reduce((length, hunk) => Math.max(length, hunk.maxLineLength), 0);
+  const columnCount = Math.min(maxLineLength, MAX_UNWRAPPED_LENGTH) + GUTTER_LENGTH;
+  const isScrollable = !isWrapped && !isSideBySide;
+  const minWidth = isScrollable ? columnCount * CHARACTER_WIDTH * fontScale : 0;
+
+  // Headers and buttons stay in view while the code scrolls sideways.
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.x));
+  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
+  function pinToViewport(content: ReactNode) {
+    return <Animated.View style={[{ width: viewportWidth }, pinnedStyle]}>{content}</Animated.View>;
+  }
+
+  function renderRow({ item: row, index }: ListRenderItemInfo<DiffRow>) {
+    if (row.type === 'gap') {
+      return pinToViewport(<GapExpander gap={row} onExpand={expandRange} />);
+    }
+    if (row.type === 'hunk') {
+      return pinToViewport(
+        <HunkHeader hunk={row.hunk} action={renderHunkAction?.(row.hunkIndex)} />,
+      );
+    }
+    const { firstIndex = -1, lastIndex = -1 } = selectedRange ?? {};
+    return (
+      <CodeRow
+        row={row}
+        rowIndex={index}
+        digitCount={digitCount}
+        language={language}
+        isSelected={index >= firstIndex && index <= lastIndex}
+        onPress={toggleRow}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.view} onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}>
+      <Animated.ScrollView
+        horizontal
+        bounces={false}
+        scrollEnabled={isScrollable}
+        scrollEventThrottle={16}
+        onScroll={handleScroll}
+        contentContainerStyle={[styles.content, { minWidth }]}
+      >
+        <FlashList
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={getRowKey}
+          getItemType={row => row.type}
+          ListHeaderComponent={header && pinToViewport(header)}
+          ListFooterComponent={footer && pinToViewport(footer)}
+          contentContainerStyle={{ paddingBottom: bottomInset }}
+        />
+      </Animated.ScrollView>
+      {selectedRange && (
+        <SelectionBar
+          excerpt={createExcerpt(rows.slice(selectedRange.firstIndex, selectedRange.lastIndex + 1))}
+          bottom={bottomInset}
+          onQuote={onQuote}
+          onClose={clearSelection}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(palette => ({
+  view: { flex: 1, backgroundColor: palette.codeBackground },
+  content: { width: '100%' },
+}));
