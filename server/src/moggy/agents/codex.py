@@ -1,29 +1,35 @@
-"""The Codex CLI. The contract test pins the behaviour that these options rely on."""
+"""The Codex CLI. The contract tests pin the behaviour that these options rely on."""
 
-import hashlib
 import json
-import re
 import shlex
-from collections.abc import Sequence
+import subprocess
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from pathlib import Path
+from typing import Any
 
+from moggy.agents.arguments import has_option, iterate_options, select_options
+from moggy.agents.codex_overrides import build_hook_overrides, build_mcp_override, format_toml
 from moggy.agents.driver import LaunchRequest
-from moggy.agents.spool import DATA_DIRECTORY_VARIABLE, RUN_ID_VARIABLE
+from moggy.agents.questions import Invocation, Question, QuestionError
 
-_HOOK_EVENTS = (
-    "SessionStart",
-    "UserPromptSubmit",
-    "PostToolUse",
-    "PermissionRequest",
-    "Stop",
-    "Interrupt",
-)
-_HOOK_TIMEOUT_SECONDS = 3
 _DEFAULT_PERMISSIONS = {
     ("-s", "--sandbox"): "workspace-write",
     ("-a", "--ask-for-approval"): "on-request",
 }
-_PERMISSION_PRESETS = ("--full-auto", "--yolo", "--dangerously-bypass-approvals-and-sandbox")
+_PERMISSION_PRESETS = ("--approve-for-me", "--yolo", "--dangerously-bypass-approvals-and-sandbox")
+_PROFILE_OPTIONS = ("-p", "--profile")
+_MODEL_OPTIONS = ("-m", "--model", "--local-provider", "--effort", *_PROFILE_OPTIONS)
+# These features run the user's programs or reach other services, outside the sandbox.
+_UNSANDBOXED_FEATURES = ("hooks", "plugins", "apps", "browser_use", "computer_use")
+_READ_ONLY_OPTIONS = (
+    *("--sandbox", "read-only", "-c", 'approval_policy="never"'),
+    # An "allow" rule would run its command outside the sandbox.
+    "--ignore-rules",
+    *("-c", "notify=[]"),
+    *(part for name in _UNSANDBOXED_FEATURES for part in ("-c", f"features.{name}=false")),
+)
+_MCP_LIST_TIMEOUT_SECONDS = 30
 
 
 @dataclass(frozen=True)
@@ -34,8 +40,8 @@ class CodexDriver:
 
     def build_command(self, request: LaunchRequest) -> list[str]:
         overrides = [
-            _build_mcp_override(str(request.moggy_path)),
-            *_build_hook_overrides(shlex.join([str(request.moggy_path), "hook"])),
+            build_mcp_override(str(request.moggy_path)),
+            *build_hook_overrides(shlex.join([str(request.moggy_path), "hook"])),
         ]
         options = [
             "--no-daemon",
@@ -45,58 +51,77 @@ class CodexDriver:
             *self.arguments,
         ]
         if request.conversation_id is None:
-            return [self.executable, *options, request.prompt]
-        return [self.executable, "resume", *options, request.conversation_id, request.prompt]
+            return [self.executable, *options, "--", request.prompt]
+        return [self.executable, "resume", *options, "--", request.conversation_id, request.prompt]
+
+    def build_invocation(self, question: Question, environment: Mapping[str, str]) -> Invocation:
+        server_names = self._list_mcp_servers(question.directory, environment)
+        # Overrides merge with the configuration, so an empty table would remove no server.
+        disabled_servers = format_toml({name: {"enabled": False} for name in server_names})
+        command = [
+            *(self.executable, "exec", "--json", "--ephemeral", "--skip-git-repo-check"),
+            *self._select_model_options(),
+            *_READ_ONLY_OPTIONS,
+            *("-c", f"mcp_servers={disabled_servers}"),
+            *(("fork", question.conversation_id) if question.conversation_id else ()),
+            *(f"--image={path}" for path in question.image_paths),
+            *("--", "-"),
+        ]
+        return Invocation(command, question.prompt)
+
+    def reduce_answer(self, answer: str, event: dict[str, Any]) -> str:
+        match event:
+            case {"type": "item.completed", "item": {"type": "agent_message", "text": str(text)}}:
+                return text
+            case {"type": "turn.failed", "error": {"message": str(message)}}:
+                raise QuestionError(f"Codex could not answer: {_unwrap_api_error(message)}")
+        return answer
 
     def _build_permission_options(self) -> list[str]:
         """Return the default permission options that the user's arguments do not replace."""
-        user_options = {argument.split("=")[0] for argument in self.arguments}
-        if not user_options.isdisjoint(_PERMISSION_PRESETS):
+        if has_option(self.arguments, _PERMISSION_PRESETS):
             return []
         return [
             part
             for option_names, value in _DEFAULT_PERMISSIONS.items()
-            if user_options.isdisjoint(option_names)
+            if not has_option(self.arguments, option_names)
             for part in (option_names[0], value)
         ]
 
+    def _select_model_options(self) -> list[str]:
+        """Return the user's choice of model and provider, without any permission option."""
+        options = select_options(self.arguments, _MODEL_OPTIONS)
+        for name, override in iterate_options(self.arguments, ("-c", "--config")):
+            if override.startswith("model"):
+                options += [name, override]
+        return [*options, "--oss"] if "--oss" in self.arguments else options
 
-def _format_toml(value: object) -> str:
-    if isinstance(value, dict):
-        pairs = (f"{_format_toml(key)}={_format_toml(item)}" for key, item in value.items())
-        return "{" + ",".join(pairs) + "}"
-    if isinstance(value, list):
-        return "[" + ",".join(map(_format_toml, value)) + "]"
-    return json.dumps(value, ensure_ascii=False)
+    def _list_mcp_servers(self, directory: Path, environment: Mapping[str, str]) -> list[str]:
+        options = [
+            *select_options(self.arguments, _PROFILE_OPTIONS),
+            "-c",
+            "features.plugins=false",
+        ]
+        try:
+            output = subprocess.run(
+                [self.executable, *options, "mcp", "list", "--json"],
+                cwd=directory,
+                env=environment,
+                stdin=subprocess.DEVNULL,
+                capture_output=True,
+                timeout=_MCP_LIST_TIMEOUT_SECONDS,
+                check=True,
+            ).stdout
+            return [server["name"] for server in json.loads(output)]
+        except (subprocess.SubprocessError, ValueError) as error:
+            raise QuestionError(
+                "Codex could not read its configuration. Run `codex mcp list` on the computer."
+            ) from error
 
 
-def _build_mcp_override(moggy_path: str) -> str:
-    server = {
-        "command": moggy_path,
-        "args": ["mcp"],
-        # Codex passes only the listed variables to an MCP server.
-        "env_vars": [DATA_DIRECTORY_VARIABLE, RUN_ID_VARIABLE, "MOGGY_DATABASE_URL"],
-        "required": True,
-        "default_tools_approval_mode": "approve",
-        # Deferred tools are hidden from the model until it searches for them.
-        "omit_tools_from": ["deferred"],
-    }
-    return f"mcp_servers.moggy={_format_toml(server)}"
-
-
-def _build_hook_overrides(hook_command: str) -> list[str]:
-    """Declare Moggy's hooks and mark exactly these as reviewed, for this process only."""
-    handler = {"type": "command", "command": hook_command, "timeout": _HOOK_TIMEOUT_SECONDS}
-    overrides = []
-    trust_state = {}
-    for event in _HOOK_EVENTS:
-        overrides.append(f"hooks.{event}={_format_toml([{'hooks': [handler]}])}")
-        event_key = re.sub(r"(?<=.)(?=[A-Z])", "_", event).lower()
-        identity = {"event_name": event_key, "hooks": [handler | {"async": False}]}
-        identity_json = json.dumps(
-            identity, sort_keys=True, separators=(",", ":"), ensure_ascii=False
-        )
-        trust_state[f"/<session-flags>/config.toml:{event_key}:0:0"] = {
-            "trusted_hash": f"sha256:{hashlib.sha256(identity_json.encode()).hexdigest()}"
-        }
-    return [*overrides, f"hooks.state={_format_toml(trust_state)}"]
+def _unwrap_api_error(message: str) -> str:
+    """Return the message inside a JSON error body, or else `message`."""
+    try:
+        return str(json.loads(message)["error"]["message"])
+    except (ValueError, LookupError, TypeError):
+        return message

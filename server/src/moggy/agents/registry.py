@@ -1,14 +1,19 @@
 """Builds the agent drivers that `config.toml` describes."""
 
 import re
+from collections.abc import Callable
 
+from moggy.agents.claude import ClaudeDriver
 from moggy.agents.codex import CodexDriver
 from moggy.agents.command_driver import CommandDriver
 from moggy.agents.driver import AgentDriver, Drivers
 from moggy.errors import InvalidInputError
 from moggy.settings import AgentSettings, Settings
 
-_BUILT_IN_DRIVERS = {"codex": CodexDriver}
+_BUILT_IN_DRIVERS: dict[str, Callable[[list[str]], AgentDriver]] = {
+    "claude": ClaudeDriver,
+    "codex": CodexDriver,
+}
 # The name becomes a tmux window name, where "#" and ";" have a meaning.
 _AGENT_NAME_PATTERN = re.compile(r"\w[\w.-]*")
 
