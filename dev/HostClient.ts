@@ -33,8 +33,15 @@ export class HostClient {
     return data.projects.find(project => project.name === name)!.id;
   }
 
-  async createCard(projectId: string, title: string, description = ''): Promise<CardRead> {
-    return (await this.http.post('/cards', { title, description }, { params: { projectId } })).data;
+  async createCard(
+    projectId: string,
+    title: string,
+    description = '',
+    agentName?: string,
+  ): Promise<CardRead> {
+    return (
+      await this.http.post('/cards', { title, description, agentName }, { params: { projectId } })
+    ).data;
   }
 
   async getCard(cardId: string): Promise<CardRead> {

@@ -8,6 +8,7 @@ from pathlib import Path
 
 from dev.host.sample_projects import create_sample_projects
 from moggy.agents.command_driver import CommandDriver
+from moggy.agents.registry import create_drivers
 from moggy.app import create_app
 from moggy.core_services import create_core_services
 from moggy.serving import serve_app
@@ -47,7 +48,12 @@ def main() -> None:
     if arguments.samples:
         create_sample_projects(core, root_directory / "projects", environment)
     agent_command = [sys.executable, str(SCRIPTED_AGENT_PATH), "{prompt_file}"]
-    app = create_app(core, {"scripted": CommandDriver(agent_command)}, UserEnvironment(environment))
+    # Only configured agents join the scripted one, so no installed CLI starts by itself.
+    configured_drivers = create_drivers(settings)
+    drivers = {"scripted": CommandDriver(agent_command)} | {
+        name: configured_drivers[name] for name in settings.agents
+    }
+    app = create_app(core, drivers, UserEnvironment(environment))
     with suppress(KeyboardInterrupt):
         serve_app(app, arguments.port, list_additional_addresses=list)
 
