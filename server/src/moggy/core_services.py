@@ -9,6 +9,7 @@ from moggy.devices.host_keys import HostKeys
 from moggy.devices.service import DeviceService
 from moggy.events.hub import EventHub
 from moggy.migrations import open_database
+from moggy.notifications.service import NotificationService
 from moggy.settings import Settings
 
 
@@ -19,6 +20,7 @@ class CoreServices:
     event_hub: EventHub
     devices: DeviceService
     cards: CardService
+    notifications: NotificationService
 
     def notify_host(self, card_id: str | None = None) -> None:
         """Tell a running host that this process changed a card, or else projects or devices."""
@@ -31,4 +33,8 @@ def create_core_services(settings: Settings) -> CoreServices:
     event_hub = EventHub()
     devices = DeviceService(database, HostKeys(settings.data_directory), event_hub)
     cards = CardService(database, event_hub)
-    return CoreServices(settings, database, event_hub, devices, cards)
+    notifications = NotificationService(database, devices.host_keys)
+    devices.pairing_listeners.append(notifications.handle_pairing)
+    cards.state_listeners.append(notifications.handle_state_change)
+    cards.waiting_listeners.append(notifications.handle_waiting_change)
+    return CoreServices(settings, database, event_hub, devices, cards, notifications)

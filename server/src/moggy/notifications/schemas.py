@@ -1,13 +1,11 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated, Literal
+from typing import Literal
 
 from pydantic import Field
 
 from moggy.events.schemas import ClientFrame, ServerFrame
-from moggy.schemas import ApiModel
-
-EnvelopeId = Annotated[str, Field(pattern=r"^[0-9a-f]{32}$")]
+from moggy.schemas import ApiModel, StorableText
 
 
 class NotificationKind(StrEnum):
@@ -54,9 +52,24 @@ class NotificationPreferences(ApiModel):
     waiting: bool
 
 
+class NotificationPreferencesUpdate(ApiModel):
+    """An absent field keeps its value."""
+
+    proposals: bool | None = None
+    blocked: bool | None = None
+    finished: bool | None = None
+    waiting: bool | None = None
+
+
+class EmailStatus(StrEnum):
+    OFF = "off"
+    ON = "on"
+    FAILING = "failing"
+
+
 class NotificationSettings(ApiModel):
     preferences: NotificationPreferences
-    is_email_configured: bool
+    email_status: EmailStatus
 
 
 class OutboxFrame(ServerFrame):
@@ -79,4 +92,4 @@ class SubscribeFrame(ClientFrame):
 
 class AcknowledgeFrame(ClientFrame):
     type: Literal["notifications.acknowledge"] = "notifications.acknowledge"
-    ids: list[EnvelopeId] = Field(max_length=1000)
+    ids: list[StorableText] = Field(max_length=1000)
