@@ -452,6 +452,20 @@ export type ErrorFrame = {
 export type HeartbeatFrame = {
   type: 'heartbeat';
 };
+export type Envelope = {
+  id: string;
+  wrappedKey: string;
+  nonce: string;
+  ciphertext: string;
+  signature: string;
+};
+export type OutboxFrame = {
+  type: 'notifications.outbox';
+  /** Unacknowledged envelopes that this connection has not received, oldest first. */
+  envelopes: Envelope[];
+  /** Every notification that still applies. The device withdraws all others. */
+  activeIds: string[];
+};
 export type ProjectsChangedFrame = {
   type: 'projects.changed';
 };
@@ -472,14 +486,31 @@ export type ServerFrame =
       type: 'heartbeat';
     } & HeartbeatFrame)
   | ({
+      type: 'notifications.outbox';
+    } & OutboxFrame)
+  | ({
       type: 'projects.changed';
     } & ProjectsChangedFrame);
+export type AcknowledgeFrame = {
+  type: 'notifications.acknowledge';
+  ids: string[];
+};
+export type SubscribeFrame = {
+  type: 'notifications.subscribe';
+};
 export type PingFrame = {
   type: 'ping';
 };
-export type ClientFrame = {
-  type: 'ping';
-} & PingFrame;
+export type ClientFrame =
+  | ({
+      type: 'notifications.acknowledge';
+    } & AcknowledgeFrame)
+  | ({
+      type: 'notifications.subscribe';
+    } & SubscribeFrame)
+  | ({
+      type: 'ping';
+    } & PingFrame);
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
