@@ -18,6 +18,8 @@ from moggy.tmux import TmuxError, TmuxServer
 from moggy.user_environment import UserEnvironment
 from tests.support.host import Host
 
+pytest_plugins = ["tests.support.model_server_fixtures"]
+
 
 @pytest.fixture
 def database_url():

@@ -70,6 +70,7 @@ def create_app(core: CoreServices, drivers: Drivers, user_environment: UserEnvir
     app.state.event_hub = core.event_hub
     app.state.devices = core.devices
     app.state.cards = core.cards
+    app.state.notifications = core.notifications
     app.state.drivers = drivers
     app.state.user_environment = user_environment
     app.state.tmux = TmuxServer(core.settings, user_environment)
