@@ -5,6 +5,8 @@ import path from 'node:path';
 
 import { build } from 'esbuild';
 
+import { embedPdfAssets } from './pdf/embedAssets';
+
 const OUTPUT_DIRECTORY = path.join(__dirname, '../src/generated/webviews');
 
 /** Allows the page's own script and embedded data, and no network. */
@@ -34,6 +36,7 @@ async function buildPage(entryPath: string): Promise<string> {
     write: false,
     // Style sheets list woff2 first, so the older font formats are left out.
     loader: { '.woff2': 'dataurl', '.woff': 'empty', '.ttf': 'empty' },
+    plugins: [embedPdfAssets],
     logLevel: 'error',
   });
   const getOutput = (extension: string) =>
@@ -42,20 +45,20 @@ async function buildPage(entryPath: string): Promise<string> {
   const script = getOutput('.js').replaceAll('<!--', '\\x3c!--');
   return `<!doctype html><html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${createSecurityPolicy(script)}">
+<meta http-equiv="x-dns-prefetch-control" content="off">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
 <style>${getOutput('.css')}</style></head><body><script>${script}</script></body></html>`;
 }
 
-async function buildPages(): Promise<void> {
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  for (const pageName of readdirSync(__dirname)) {
-    const entryPath = path.join(__dirname, pageName, 'main.ts');
-    if (existsSync(entryPath)) {
-      // Metro loads a named import on first use, so a page costs nothing until it is shown.
-      const source = `export const HTML: string = ${JSON.stringify(await buildPage(entryPath))};\n`;
-      writeFileSync(path.join(OUTPUT_DIRECTORY, `${pageName}.ts`), source);
-    }
-  }
+async function writePage(pageName: string): Promise<void> {
+  const html = await buildPage(path.join(__dirname, pageName, 'main.ts'));
+  // Metro loads a named import on first use, so a page costs nothing until it is shown.
+  const source = `export const HTML: string = ${JSON.stringify(html)};\n`;
+  writeFileSync(path.join(OUTPUT_DIRECTORY, `${pageName}.ts`), source);
 }
 
-buildPages();
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+const pageNames = readdirSync(__dirname).filter(name =>
+  existsSync(path.join(__dirname, name, 'main.ts')),
+);
+Promise.all(pageNames.map(writePage));

@@ -30,6 +30,7 @@ const FORMULA_PATTERN = new RegExp(
     String.raw`\$\$(?<dollars>${TEX})\$\$`,
     String.raw`\\\[(?<brackets>${TEX})\\\]`,
     String.raw`\\\((?<parentheses>${TEX})\\\)`,
+    String.raw`(?<environment>\\begin\{(?<name>[a-z]+\*?)\}${TEX}\\end\{\k<name>\})`,
     // The rules for both ends leave `$5 and $10`, `$5-$10` and `$HOME/$USER` as text.
     String.raw`\$(?!\s)(?<dollar>${INLINE_TEX})\$(?![\dA-Z])`,
     CODE_SPAN,
@@ -55,7 +56,7 @@ export function extractFormulas(text: string, formulas: Formula[]): string {
   let result = '';
   let copiedLength = 0;
   for (const { 0: source, groups = {}, index } of text.matchAll(FORMULA_PATTERN)) {
-    const displayTex = groups.fenced ?? groups.dollars ?? groups.brackets;
+    const displayTex = groups.fenced ?? groups.dollars ?? groups.brackets ?? groups.environment;
     const tex = displayTex ?? groups.parentheses ?? groups.dollar;
     if (tex !== undefined) {
       result += `${text.slice(copiedLength, index)}${PLACEHOLDER_PREFIX}${formulas.length}x`;
