@@ -14,6 +14,7 @@ model = "gpt-5.5"
 model_provider = "scripted"
 check_for_update_on_startup = false
 web_search = "disabled"
+notice.model_migrations."gpt-5.5" = "gpt-6-sol"
 analytics.enabled = false
 feedback.enabled = false
 otel.metrics_exporter = "none"
