@@ -1,4 +1,8 @@
+// PDF pages, plots and transparent images assume a light background in both themes.
+const PAPER_COLORS = { paper: '#ffffff', paperShade: '#e5e7eb' };
+
 export const LIGHT_PALETTE = {
+  ...PAPER_COLORS,
   canvas: '#f9fafb',
   surface: '#ffffff',
   column: '#f3f4f6',
@@ -26,6 +30,7 @@ export type Palette = typeof LIGHT_PALETTE;
 export type ColorName = keyof Palette;
 
 export const DARK_PALETTE: Palette = {
+  ...PAPER_COLORS,
   canvas: '#101010',
   surface: '#1f1f1f',
   column: '#181818',
