@@ -28,7 +28,8 @@ def read_process_output(
     process: subprocess.Popen[bytes], max_output_bytes: int, timeout_seconds: float
 ) -> ProcessOutput:
     """Wait for `process`, a process group leader. Raises `TimeoutError` after terminating it."""
-    assert process.stdout and process.stderr
+    assert process.stdout is not None
+    assert process.stderr is not None
     deadline = time.monotonic() + timeout_seconds
     stdout, stderr = bytearray(), bytearray()
     with process, selectors.PollSelector() as selector:

@@ -1,0 +1,164 @@
+"""Reads one file's patch from git."""
+
+import hashlib
+import os
+import stat
+from dataclasses import dataclass, replace
+
+from moggy.git.changed_files import (
+    ABSENT_MODE,
+    MAX_FILE_BYTES,
+    SUBMODULE_MODE,
+    UNSTAGED,
+    Comparison,
+    RawChange,
+    parse_summary,
+    read_summary,
+    run_diff,
+)
+from moggy.git.index import TEMPORARY_INDEX_CONFIG, read_entries, use_empty_index
+from moggy.git.patch import MAX_PATCH_BYTES, PatchSection, split_patch, truncate_patch
+from moggy.git.porcelain import split_records
+from moggy.git.repository import Repository
+from moggy.git.schemas import GitConflict
+from moggy.paths import resolve_project_path
+
+_PATCH_OPTIONS = (
+    "--patch",
+    "--full-index",
+    "--unified=3",
+    "--inter-hunk-context=0",
+    "--src-prefix=a/",
+    "--dst-prefix=b/",
+)
+# Stage 1 is the common ancestor, 2 is ours and 3 is theirs.
+_CONFLICTS_BY_STAGES = {
+    (1, 2, 3): GitConflict.BOTH_MODIFIED,
+    (2, 3): GitConflict.BOTH_ADDED,
+    (1,): GitConflict.BOTH_DELETED,
+    (2,): GitConflict.ADDED_BY_US,
+    (3,): GitConflict.ADDED_BY_THEM,
+    (1, 3): GitConflict.DELETED_BY_US,
+    (1, 2): GitConflict.DELETED_BY_THEM,
+}
+
+
+@dataclass(frozen=True)
+class FilePatch:
+    change: RawChange
+    # A change of type, such as from a file to a symlink, has two sections.
+    sections: tuple[PatchSection, ...] = ()
+    is_truncated: bool = False
+    conflict: GitConflict | None = None
+    # The size and mtime of a working file that is too large to compare.
+    large_file_signature: tuple[int, int] | None = None
+
+    @property
+    def hunks(self) -> tuple[bytes, ...]:
+        return tuple(hunk for section in self.sections for hunk in section.hunks)
+
+    @property
+    def revision(self) -> str:
+        change = self.change
+        # A section's header has both blob ids, so it also covers binary and truncated content.
+        summary = (change.old_mode, change.new_mode, self.conflict, self.large_file_signature)
+        parts = [ascii(summary).encode(), *(section.header for section in self.sections)]
+        return hashlib.sha256(b"\n".join((*parts, *self.hunks))).hexdigest()
+
+
+def read_file_patch(repository: Repository, comparison: Comparison, path: str) -> FilePatch | None:
+    """Return None if the file at the repository path `path` does not differ."""
+    patch = _run_patch_command(repository, comparison, path)
+    if patch is None:
+        return _read_untracked_patch(repository, path) if comparison is UNSTAGED else None
+    if patch.change.code == "A":
+        return _read_rename_patch(repository, comparison, path) or patch
+    if patch.change.code == "U":
+        return _read_conflict_patch(repository, comparison, patch)
+    return patch
+
+
+def _run_patch_command(
+    repository: Repository, comparison: Comparison, path: str, *other_paths: str
+) -> FilePatch | None:
+    signature = _get_large_file_signature(repository, path) if comparison is UNSTAGED else None
+    format_options = ("--raw",) if signature else ("--raw", *_PATCH_OPTIONS)
+    output = run_diff(repository, comparison, format_options, (path, *other_paths), MAX_PATCH_BYTES)
+    raw_output, separator, patch = output.stdout.partition(b"\0\0")
+    changes = parse_summary(split_records(raw_output + separator[:1])).changes
+    # The pathspec also matches the files of a directory that has replaced `path`.
+    own_changes = [change for change in changes if change.path == path]
+    if not own_changes:
+        return None
+    limited_patch = truncate_patch(patch)
+    sections = tuple(split_patch(limited_patch))
+    is_truncated = output.is_truncated or len(limited_patch) < len(patch)
+    if len(own_changes) < len(changes):
+        start = sum(map(_count_sections, changes[: changes.index(own_changes[0])]))
+        end = start + sum(map(_count_sections, own_changes))
+        is_truncated &= end >= len(sections)
+        sections = sections[start:end]
+    # A conflicted file has a `U` record, followed by its comparison with our version, if any.
+    change = replace(own_changes[-1], code=own_changes[0].code)
+    if change.code == "M" and not (sections or signature or is_truncated):
+        return None  # Only the file's timestamps differ from the index.
+    return FilePatch(change, sections, is_truncated, large_file_signature=signature)
+
+
+def _count_sections(change: RawChange) -> int:
+    return {"T": 2, "U": 0}.get(change.code, 1)
+
+
+def _get_large_file_signature(repository: Repository, path: str) -> tuple[int, int] | None:
+    """git would read all of a working file to compute its blob id, however large it is."""
+    try:
+        file_status = os.lstat(os.path.join(repository.root_directory, path))
+    except OSError:
+        return None
+    if stat.S_ISREG(file_status.st_mode) and file_status.st_size > MAX_FILE_BYTES:
+        return file_status.st_size, file_status.st_mtime_ns
+    return None
+
+
+def _read_rename_patch(
+    repository: Repository, comparison: Comparison, path: str
+) -> FilePatch | None:
+    """Given only its new path, git reports a renamed file as added."""
+    renames = read_summary(repository, comparison, "--raw", "--diff-filter=R").changes
+    old_path = next((rename.old_path for rename in renames if rename.path == path), None)
+    if old_path is None:
+        return None
+    return _run_patch_command(repository, comparison, path, old_path)
+
+
+def _read_conflict_patch(
+    repository: Repository, comparison: Comparison, patch: FilePatch
+) -> FilePatch:
+    path = patch.change.path
+    stage_numbers = tuple(read_entries(repository, path))
+    if comparison is UNSTAGED and 2 not in stage_numbers and patch.change.new_mode != ABSENT_MODE:
+        patch = _read_whole_file_patch(repository, path) or patch
+    return replace(
+        patch,
+        change=replace(patch.change, code="U"),
+        conflict=_CONFLICTS_BY_STAGES.get(stage_numbers),
+    )
+
+
+def _read_untracked_patch(repository: Repository, path: str) -> FilePatch | None:
+    client_path = repository.get_client_path(path)
+    resolve_project_path(repository.project_directory, client_path, follow_final_symlink=False)
+    output = repository.git.run("ls-files", "-z", "--others", "--exclude-standard", "--", path)
+    untracked_paths = split_records(output.stdout)
+    if f"{path}/" in untracked_paths:  # A nested repository.
+        return FilePatch(RawChange("A", ABSENT_MODE, SUBMODULE_MODE, "", "", path, path))
+    return _read_whole_file_patch(repository, path) if path in untracked_paths else None
+
+
+def _read_whole_file_patch(repository: Repository, path: str) -> FilePatch | None:
+    # `diff --no-index` would follow a symlink to a directory, and read standard input for `-`.
+    with use_empty_index(repository) as empty_repository:
+        empty_repository.git.run(
+            *("add", "--intent-to-add", "--force", "--", path), config=TEMPORARY_INDEX_CONFIG
+        )
+        return _run_patch_command(empty_repository, UNSTAGED, path)

@@ -1,0 +1,20 @@
+from typing import Any
+
+from sqlalchemy import JSON, ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from moggy.database import Base
+from moggy.git.schemas import SnapshotState
+
+
+class RunSnapshot(Base):
+    """The project's trees at the start and at the end of a run."""
+
+    __tablename__ = "run_snapshots"
+
+    run_id: Mapped[str] = mapped_column(ForeignKey("runs.id", ondelete="CASCADE"), primary_key=True)
+    state: Mapped[SnapshotState]
+    start_tree_id: Mapped[str | None]
+    end_tree_id: Mapped[str | None]
+    # Serialized `ChangedFile` models.
+    files: Mapped[list[dict[str, Any]]] = mapped_column(JSON, default=list)
