@@ -87,6 +87,159 @@ const injectedRtkApi = api.injectEndpoints({
     getCardLog: build.query<GetCardLogApiResponse, GetCardLogApiArg>({
       query: queryArg => ({ url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/log` }),
     }),
+    getGitStatus: build.query<GetGitStatusApiResponse, GetGitStatusApiArg>({
+      query: queryArg => ({
+        url: `/git/status`,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    getGitBranch: build.query<GetGitBranchApiResponse, GetGitBranchApiArg>({
+      query: queryArg => ({
+        url: `/git/branch`,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    getGitIdentity: build.query<GetGitIdentityApiResponse, GetGitIdentityApiArg>({
+      query: queryArg => ({
+        url: `/git/identity`,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    getGitLineCounts: build.query<GetGitLineCountsApiResponse, GetGitLineCountsApiArg>({
+      query: queryArg => ({
+        url: `/git/line-counts`,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    getGitDiff: build.query<GetGitDiffApiResponse, GetGitDiffApiArg>({
+      query: queryArg => ({
+        url: `/git/diff`,
+        params: {
+          projectId: queryArg.projectId,
+          path: queryArg.path,
+          staged: queryArg.staged,
+          commit: queryArg.commit,
+          runId: queryArg.runId,
+        },
+      }),
+    }),
+    getGitDiffContext: build.query<GetGitDiffContextApiResponse, GetGitDiffContextApiArg>({
+      query: queryArg => ({
+        url: `/git/diff/context`,
+        params: {
+          revision: queryArg.revision,
+          startLine: queryArg.startLine,
+          lineCount: queryArg.lineCount,
+          projectId: queryArg.projectId,
+          path: queryArg.path,
+          staged: queryArg.staged,
+          commit: queryArg.commit,
+          runId: queryArg.runId,
+        },
+      }),
+    }),
+    getGitDiffImage: build.query<GetGitDiffImageApiResponse, GetGitDiffImageApiArg>({
+      query: queryArg => ({
+        url: `/git/diff/image`,
+        params: {
+          revision: queryArg.revision,
+          side: queryArg.side,
+          projectId: queryArg.projectId,
+          path: queryArg.path,
+          staged: queryArg.staged,
+          commit: queryArg.commit,
+          runId: queryArg.runId,
+        },
+      }),
+    }),
+    stageFiles: build.mutation<StageFilesApiResponse, StageFilesApiArg>({
+      query: queryArg => ({
+        url: `/git/stage`,
+        method: 'POST',
+        body: queryArg.stageRequest,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    unstageFiles: build.mutation<UnstageFilesApiResponse, UnstageFilesApiArg>({
+      query: queryArg => ({
+        url: `/git/unstage`,
+        method: 'POST',
+        body: queryArg.unstageRequest,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    stageHunk: build.mutation<StageHunkApiResponse, StageHunkApiArg>({
+      query: queryArg => ({
+        url: `/git/stage-hunk`,
+        method: 'POST',
+        body: queryArg.hunkRequest,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    unstageHunk: build.mutation<UnstageHunkApiResponse, UnstageHunkApiArg>({
+      query: queryArg => ({
+        url: `/git/unstage-hunk`,
+        method: 'POST',
+        body: queryArg.hunkRequest,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    listCommits: build.query<ListCommitsApiResponse, ListCommitsApiArg>({
+      query: queryArg => ({
+        url: `/git/log`,
+        params: {
+          cursor: queryArg.cursor,
+          query: queryArg.query,
+          path: queryArg.path,
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    getCommit: build.query<GetCommitApiResponse, GetCommitApiArg>({
+      query: queryArg => ({
+        url: `/git/commits/${encodeURIComponent(String(queryArg.hash))}`,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    createCommit: build.mutation<CreateCommitApiResponse, CreateCommitApiArg>({
+      query: queryArg => ({
+        url: `/git/commit`,
+        method: 'POST',
+        body: queryArg.commitRequest,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    getCommitAttempt: build.query<GetCommitAttemptApiResponse, GetCommitAttemptApiArg>({
+      query: queryArg => ({
+        url: `/git/commit-attempts/${encodeURIComponent(String(queryArg.requestId))}`,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    getCardChanges: build.query<GetCardChangesApiResponse, GetCardChangesApiArg>({
+      query: queryArg => ({ url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/changes` }),
+    }),
     getStewardInfo: build.query<GetStewardInfoApiResponse, GetStewardInfoApiArg>({
       query: () => ({ url: `/assistant` }),
     }),
@@ -214,6 +367,97 @@ export type ListAgentOptionsApiArg = {
 };
 export type GetCardLogApiResponse = /** status 200 Successful Response */ CardLog;
 export type GetCardLogApiArg = {
+  cardId: string;
+};
+export type GetGitStatusApiResponse = /** status 200 Successful Response */ GitStatus;
+export type GetGitStatusApiArg = {
+  projectId: string;
+};
+export type GetGitBranchApiResponse = /** status 200 Successful Response */ GitBranch;
+export type GetGitBranchApiArg = {
+  projectId: string;
+};
+export type GetGitIdentityApiResponse = /** status 200 Successful Response */ GitIdentity;
+export type GetGitIdentityApiArg = {
+  projectId: string;
+};
+export type GetGitLineCountsApiResponse = /** status 200 Successful Response */ GitLineCountList;
+export type GetGitLineCountsApiArg = {
+  projectId: string;
+};
+export type GetGitDiffApiResponse = /** status 200 Successful Response */ FileDiff;
+export type GetGitDiffApiArg = {
+  projectId: string;
+  path: string;
+  staged?: boolean;
+  commit?: string | null;
+  runId?: string | null;
+};
+export type GetGitDiffContextApiResponse = /** status 200 Successful Response */ DiffContext;
+export type GetGitDiffContextApiArg = {
+  revision: string;
+  startLine?: number;
+  lineCount?: number;
+  projectId: string;
+  path: string;
+  staged?: boolean;
+  commit?: string | null;
+  runId?: string | null;
+};
+export type GetGitDiffImageApiResponse = /** status 200 Successful Response */ DiffImage;
+export type GetGitDiffImageApiArg = {
+  revision: string;
+  side: 'old' | 'new';
+  projectId: string;
+  path: string;
+  staged?: boolean;
+  commit?: string | null;
+  runId?: string | null;
+};
+export type StageFilesApiResponse = /** status 200 Successful Response */ GitStatus;
+export type StageFilesApiArg = {
+  projectId: string;
+  stageRequest: StageRequest;
+};
+export type UnstageFilesApiResponse = /** status 200 Successful Response */ GitStatus;
+export type UnstageFilesApiArg = {
+  projectId: string;
+  unstageRequest: UnstageRequest;
+};
+export type StageHunkApiResponse = /** status 200 Successful Response */ GitStatus;
+export type StageHunkApiArg = {
+  projectId: string;
+  hunkRequest: HunkRequest;
+};
+export type UnstageHunkApiResponse = /** status 200 Successful Response */ GitStatus;
+export type UnstageHunkApiArg = {
+  projectId: string;
+  hunkRequest: HunkRequest;
+};
+export type ListCommitsApiResponse = /** status 200 Successful Response */ CommitPage;
+export type ListCommitsApiArg = {
+  cursor?: string | null;
+  query?: string;
+  path?: string;
+  projectId: string;
+};
+export type GetCommitApiResponse = /** status 200 Successful Response */ CommitDetail;
+export type GetCommitApiArg = {
+  hash: string;
+  projectId: string;
+};
+export type CreateCommitApiResponse = /** status 200 Successful Response */ Commit;
+export type CreateCommitApiArg = {
+  projectId: string;
+  commitRequest: CommitRequest;
+};
+export type GetCommitAttemptApiResponse = /** status 200 Successful Response */ CommitAttempt;
+export type GetCommitAttemptApiArg = {
+  requestId: string;
+  projectId: string;
+};
+export type GetCardChangesApiResponse = /** status 200 Successful Response */ CardChanges;
+export type GetCardChangesApiArg = {
   cardId: string;
 };
 export type GetStewardInfoApiResponse = /** status 200 Successful Response */ StewardInfo;
@@ -355,6 +599,157 @@ export type AgentOptionList = {
 export type CardLog = {
   text: string;
 };
+export type GitOperation = 'merge' | 'rebase' | 'cherry_pick' | 'revert';
+export type GitBranch = {
+  name: string | null;
+  headHash: string | null;
+  isDetached: boolean;
+  upstream: string | null;
+  aheadCount: number;
+  behindCount: number;
+  operation: GitOperation | null;
+};
+export type GitChange = 'added' | 'modified' | 'deleted' | 'renamed' | 'conflicted';
+export type GitConflict =
+  | 'both_modified'
+  | 'both_added'
+  | 'both_deleted'
+  | 'added_by_us'
+  | 'added_by_them'
+  | 'deleted_by_us'
+  | 'deleted_by_them';
+export type GitStatusEntry = {
+  path: string;
+  oldPath: string | null;
+  change: GitChange;
+  isOutsideProject: boolean;
+  addedLineCount: number | null;
+  deletedLineCount: number | null;
+  staged: boolean;
+  isUntracked: boolean;
+  conflict: GitConflict | null;
+};
+export type GitStatus = {
+  branch: GitBranch;
+  entries: GitStatusEntry[];
+  isTruncated: boolean;
+  stagedRevision: string;
+  preparedMessage: string | null;
+};
+export type GitIdentity = {
+  email: string | null;
+};
+export type GitLineCount = {
+  path: string;
+  staged: boolean;
+  addedLineCount: number;
+  deletedLineCount: number;
+};
+export type GitLineCountList = {
+  entries: GitLineCount[];
+};
+export type DiffKind =
+  'text' | 'binary' | 'image' | 'symlink' | 'submodule' | 'too_large' | 'unchanged';
+export type FileDiff = {
+  path: string;
+  oldPath: string | null;
+  change: GitChange;
+  isOutsideProject: boolean;
+  addedLineCount: number | null;
+  deletedLineCount: number | null;
+  kind: DiffKind;
+  hunks: string[];
+  oldMode: string | null;
+  newMode: string | null;
+  oldByteCount: number | null;
+  newByteCount: number | null;
+  conflict: GitConflict | null;
+  isTruncated: boolean;
+  canStageHunks: boolean;
+  revision: string;
+};
+export type DiffContext = {
+  lines: string[];
+  totalLineCount: number;
+};
+export type DiffImage = {
+  dataUri: string;
+};
+export type StageRequest = {
+  paths: string[];
+  revision?: string | null;
+};
+export type UnstageRequest = {
+  paths: string[];
+};
+export type HunkRequest = {
+  path: string;
+  revision: string;
+  hunkIndex: number;
+};
+export type GitRef = {
+  name: string;
+  kind: 'branch' | 'remote' | 'tag';
+  isCurrent: boolean;
+};
+export type Commit = {
+  hash: string;
+  message: string;
+  author: string;
+  authorEmail: string;
+  at: string;
+  parentHashes: string[];
+  refs: GitRef[];
+  path: string | null;
+};
+export type CommitPage = {
+  commits: Commit[];
+  nextCursor: string | null;
+};
+export type ChangedFile = {
+  path: string;
+  oldPath: string | null;
+  change: GitChange;
+  isOutsideProject: boolean;
+  addedLineCount: number | null;
+  deletedLineCount: number | null;
+};
+export type CommitDetail = {
+  hash: string;
+  message: string;
+  author: string;
+  authorEmail: string;
+  at: string;
+  parentHashes: string[];
+  refs: GitRef[];
+  path: string | null;
+  fullMessage: string;
+  committer: string;
+  authoredAt: string;
+  files: ChangedFile[];
+  isTruncated: boolean;
+};
+export type CommitRequest = {
+  message: string;
+  stagedRevision?: string | null;
+  requestId?: string | null;
+};
+export type CommitAttempt = {
+  requestId: string;
+  state: 'running' | 'succeeded' | 'failed';
+  commit: Commit | null;
+  error: ErrorBody | null;
+};
+export type SnapshotState = 'running' | 'recorded' | 'too_large' | 'failed';
+export type RunChanges = {
+  runId: string;
+  attemptNumber: number;
+  state: SnapshotState;
+  files: ChangedFile[];
+};
+export type CardChanges = {
+  runs: RunChanges[];
+};
 export type StewardInfo = {
   /** Null if answers come from the records alone. */
   agentName: string | null;
@@ -449,6 +844,19 @@ export type ErrorFrame = {
   code: string;
   message: string;
 };
+export type CardChangesRecordedFrame = {
+  type: 'git.card_changes_recorded';
+  cardId: string;
+};
+export type GitChangedFrame = {
+  type: 'git.changed';
+  projectId: string;
+};
+export type CommitFinishedFrame = {
+  type: 'git.commit_finished';
+  projectId: string;
+  attempt: CommitAttempt;
+};
 export type HeartbeatFrame = {
   type: 'heartbeat';
 };
@@ -483,6 +891,15 @@ export type ServerFrame =
       type: 'error';
     } & ErrorFrame)
   | ({
+      type: 'git.card_changes_recorded';
+    } & CardChangesRecordedFrame)
+  | ({
+      type: 'git.changed';
+    } & GitChangedFrame)
+  | ({
+      type: 'git.commit_finished';
+    } & CommitFinishedFrame)
+  | ({
       type: 'heartbeat';
     } & HeartbeatFrame)
   | ({
@@ -491,6 +908,10 @@ export type ServerFrame =
   | ({
       type: 'projects.changed';
     } & ProjectsChangedFrame);
+export type GitWatchFrame = {
+  type: 'git.watch';
+  projectId: string | null;
+};
 export type AcknowledgeFrame = {
   type: 'notifications.acknowledge';
   ids: string[];
@@ -502,6 +923,9 @@ export type PingFrame = {
   type: 'ping';
 };
 export type ClientFrame =
+  | ({
+      type: 'git.watch';
+    } & GitWatchFrame)
   | ({
       type: 'notifications.acknowledge';
     } & AcknowledgeFrame)
@@ -534,6 +958,33 @@ export const {
   useLazyListAgentOptionsQuery,
   useGetCardLogQuery,
   useLazyGetCardLogQuery,
+  useGetGitStatusQuery,
+  useLazyGetGitStatusQuery,
+  useGetGitBranchQuery,
+  useLazyGetGitBranchQuery,
+  useGetGitIdentityQuery,
+  useLazyGetGitIdentityQuery,
+  useGetGitLineCountsQuery,
+  useLazyGetGitLineCountsQuery,
+  useGetGitDiffQuery,
+  useLazyGetGitDiffQuery,
+  useGetGitDiffContextQuery,
+  useLazyGetGitDiffContextQuery,
+  useGetGitDiffImageQuery,
+  useLazyGetGitDiffImageQuery,
+  useStageFilesMutation,
+  useUnstageFilesMutation,
+  useStageHunkMutation,
+  useUnstageHunkMutation,
+  useListCommitsQuery,
+  useLazyListCommitsQuery,
+  useGetCommitQuery,
+  useLazyGetCommitQuery,
+  useCreateCommitMutation,
+  useGetCommitAttemptQuery,
+  useLazyGetCommitAttemptQuery,
+  useGetCardChangesQuery,
+  useLazyGetCardChangesQuery,
   useGetStewardInfoQuery,
   useLazyGetStewardInfoQuery,
   useListAssistantMessagesQuery,
