@@ -1,4 +1,4 @@
-import { expect, test } from './capture';
+import { expect, holdRequests, test } from './capture';
 
 test('board in the demo', async ({ app, capture }) => {
   await capture('pairing-welcome');
@@ -32,9 +32,16 @@ test('board in the demo', async ({ app, capture }) => {
 test('board with a host', async ({ app, host, client, project, capture }) => {
   await app.tap('Pair a computer');
   await capture('pairing-form');
+  await app.tap('Scan the QR code');
+  await app.tap('Deny the camera');
+  await capture('pairing-camera-denied');
   await app.submitPairing('192.168.1.9', '123456');
   await capture('pairing-unreachable');
+  const releaseProjects = await holdRequests(app.page, /\/projects$/);
   await app.submitPairing(host.url, await host.createPairingCode());
+  await expect(app.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await capture('projects-loading');
+  releaseProjects();
   await app.openProject(project.name);
   await capture('board-empty');
   await client.createCard(
@@ -61,4 +68,16 @@ test('board with a host', async ({ app, host, client, project, capture }) => {
   await app.tap('Back');
   await expect(app.getText('No projects on this computer yet')).toBeVisible();
   await capture('projects-empty');
+  await host.runMoggy(['device', 'revoke', 'Browser preview']);
+  await expect(app.getText(/no longer trusts/)).toBeVisible();
+  await capture('pairing-revoked');
+});
+
+test('board while loading', async ({ app, host, client, project, capture }) => {
+  await client.createCard(project.id, 'Add an index');
+  await holdRequests(app.page, /\/cards\?/);
+  await app.openBoard(host, project.name);
+  await capture('board-loading');
+  await app.tap('Rejected and cancelled');
+  await capture('board-closed-loading');
 });

@@ -15,7 +15,7 @@ export function EdgeFade({ edge, height }: { edge: 'top' | 'bottom'; height: num
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={startY} x2={0} y2={endY}>
             <Stop offset={0} stopColor={canvas} stopOpacity={1} />
-            <Stop offset={0.6} stopColor={canvas} stopOpacity={0.9} />
+            <Stop offset={0.65} stopColor={canvas} stopOpacity={0.97} />
             <Stop offset={1} stopColor={canvas} stopOpacity={0} />
           </LinearGradient>
         </Defs>

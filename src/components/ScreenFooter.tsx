@@ -14,7 +14,7 @@ export function ScreenFooter({ children }: { children?: ReactNode }) {
   const bottom = useFooterOffset();
   return (
     <>
-      {children ? <EdgeFade edge="bottom" height={clearance} /> : null}
+      {children ? <EdgeFade edge="bottom" height={clearance + 8} /> : null}
       <View style={[styles.footer, { bottom }]}>
         <View style={[styles.row, children ? styles.controls : null]}>
           {children}

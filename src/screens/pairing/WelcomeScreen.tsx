@@ -43,8 +43,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     paddingBottom: useFooterOffset() + 4,
   };
   return (
-    <ScrollView style={styles.screen} contentContainerStyle={[styles.column, padding]}>
-      <View style={styles.introduction}>
+    <View style={[styles.column, padding]}>
+      <ScrollView contentContainerStyle={styles.introduction} showsVerticalScrollIndicator={false}>
         <View style={styles.appIcon}>
           <CatMark size={52} color="onPrimary" />
         </View>
@@ -67,7 +67,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             </View>
           </View>
         ))}
-      </View>
+      </ScrollView>
       <Button label="Pair a computer" size="large" onPress={() => navigation.navigate('Pairing')} />
       <View style={styles.lastRow}>
         <Button
@@ -79,17 +79,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         />
         <AssistantButton />
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createStyleHook(palette => ({
-  screen: { backgroundColor: palette.canvas },
   column: {
     width: '100%',
     maxWidth: 440,
     alignSelf: 'center',
-    flexGrow: 1,
+    flex: 1,
     gap: 10,
     paddingHorizontal: 24,
   },
