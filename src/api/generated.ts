@@ -240,6 +240,53 @@ const injectedRtkApi = api.injectEndpoints({
     getCardChanges: build.query<GetCardChangesApiResponse, GetCardChangesApiArg>({
       query: queryArg => ({ url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/changes` }),
     }),
+    listFiles: build.query<ListFilesApiResponse, ListFilesApiArg>({
+      query: queryArg => ({
+        url: `/files`,
+        params: {
+          path: queryArg.path,
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    getFileContent: build.query<GetFileContentApiResponse, GetFileContentApiArg>({
+      query: queryArg => ({
+        url: `/files/content`,
+        params: {
+          path: queryArg.path,
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    saveFileContent: build.mutation<SaveFileContentApiResponse, SaveFileContentApiArg>({
+      query: queryArg => ({
+        url: `/files/content`,
+        method: 'PUT',
+        body: queryArg.fileSave,
+        params: {
+          path: queryArg.path,
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    getFileData: build.query<GetFileDataApiResponse, GetFileDataApiArg>({
+      query: queryArg => ({
+        url: `/files/data`,
+        params: {
+          path: queryArg.path,
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    searchFiles: build.query<SearchFilesApiResponse, SearchFilesApiArg>({
+      query: queryArg => ({
+        url: `/files/search`,
+        params: {
+          query: queryArg.query,
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
     getStewardInfo: build.query<GetStewardInfoApiResponse, GetStewardInfoApiArg>({
       query: () => ({ url: `/assistant` }),
     }),
@@ -459,6 +506,32 @@ export type GetCommitAttemptApiArg = {
 export type GetCardChangesApiResponse = /** status 200 Successful Response */ CardChanges;
 export type GetCardChangesApiArg = {
   cardId: string;
+};
+export type ListFilesApiResponse = /** status 200 Successful Response */ FileListing;
+export type ListFilesApiArg = {
+  path?: string;
+  projectId: string;
+};
+export type GetFileContentApiResponse = /** status 200 Successful Response */ FileContent;
+export type GetFileContentApiArg = {
+  path: string;
+  projectId: string;
+};
+export type SaveFileContentApiResponse = /** status 200 Successful Response */ SavedFile;
+export type SaveFileContentApiArg = {
+  path: string;
+  projectId: string;
+  fileSave: FileSave;
+};
+export type GetFileDataApiResponse = /** status 200 Successful Response */ FileData;
+export type GetFileDataApiArg = {
+  path: string;
+  projectId: string;
+};
+export type SearchFilesApiResponse = /** status 200 Successful Response */ SearchResults;
+export type SearchFilesApiArg = {
+  query: string;
+  projectId: string;
 };
 export type GetStewardInfoApiResponse = /** status 200 Successful Response */ StewardInfo;
 export type GetStewardInfoApiArg = void;
@@ -750,6 +823,53 @@ export type RunChanges = {
 export type CardChanges = {
   runs: RunChanges[];
 };
+export type FileNode = {
+  path: string;
+  kind: 'file' | 'dir';
+  size: number;
+  /** Changes with the modification time or size. A save needs a content revision. */
+  revision: string;
+  isSymlink: boolean;
+  isIgnored: boolean;
+};
+export type FileListing = {
+  nodes: FileNode[];
+};
+export type ReadOnlyReason = 'binary' | 'not_utf8' | 'too_large' | 'not_writable';
+export type FileContent = {
+  /** Keeps the BOM and the line endings. Empty for a binary file. */
+  text: string;
+  /** The SHA-256 of the bytes. Empty for a binary file. */
+  revision: string;
+  size: number;
+  readOnly: boolean;
+  readOnlyReason: ReadOnlyReason | null;
+};
+export type SavedFile = {
+  revision: string;
+  size: number;
+};
+export type FileSave = {
+  text: string;
+  /** Null if the file is expected not to exist. */
+  baseRevision: string | null;
+};
+export type FileData = {
+  base64: string;
+};
+export type ContentMatch = {
+  path: string;
+  line: number;
+  before: string;
+  match: string;
+  after: string;
+};
+export type SearchResults = {
+  /** The files whose name matches. */
+  paths: string[];
+  matches: ContentMatch[];
+  isTruncated: boolean;
+};
 export type StewardInfo = {
   /** Null if answers come from the records alone. */
   agentName: string | null;
@@ -985,6 +1105,15 @@ export const {
   useLazyGetCommitAttemptQuery,
   useGetCardChangesQuery,
   useLazyGetCardChangesQuery,
+  useListFilesQuery,
+  useLazyListFilesQuery,
+  useGetFileContentQuery,
+  useLazyGetFileContentQuery,
+  useSaveFileContentMutation,
+  useGetFileDataQuery,
+  useLazyGetFileDataQuery,
+  useSearchFilesQuery,
+  useLazySearchFilesQuery,
   useGetStewardInfoQuery,
   useLazyGetStewardInfoQuery,
   useListAssistantMessagesQuery,
