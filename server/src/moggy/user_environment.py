@@ -3,12 +3,14 @@
 import json
 import logging
 import os
+import pwd
 import shlex
 import signal
 import subprocess
 import sys
 import tempfile
 from collections.abc import Callable, Mapping
+from dataclasses import dataclass
 from pathlib import Path
 
 from moggy.errors import UnavailableError
@@ -19,41 +21,61 @@ SHELL_TIMEOUT_SECONDS = 10.0
 _DUMP_SCRIPT = "import json, os, sys; json.dump(dict(os.environ), open(sys.argv[1], 'w'))"
 
 
-def load_user_environment(
+@dataclass(frozen=True)
+class ShellProfile:
+    variables: dict[str, str]
+    # What the profile printed to standard output.
+    output: str
+
+
+def load_shell_profile(
     base_environment: Mapping[str, str], timeout_seconds: float = SHELL_TIMEOUT_SECONDS
-) -> dict[str, str]:
-    """Return the variables of an interactive login shell started with `base_environment`."""
-    shell = base_environment.get("SHELL", "/bin/sh")
+) -> ShellProfile:
+    """Run an interactive login shell with `base_environment`, and return its variables."""
+    shell = base_environment.get("SHELL") or pwd.getpwuid(os.getuid()).pw_shell
     with tempfile.TemporaryDirectory() as directory:
         # A file carries the result, because a profile may print to standard output.
-        output_path = Path(directory, "environment.json")
-        command = shlex.join([sys.executable, "-I", "-c", _DUMP_SCRIPT, str(output_path)])
+        result_path = Path(directory, "environment.json")
+        output_path = Path(directory, "output.txt")
+        command = _build_shell_command(shell, result_path)
         try:
-            _run_detached([shell, "-ilc", command], base_environment, timeout_seconds)
-            variables: dict[str, str] = json.loads(output_path.read_text())
+            _run_detached(command, base_environment, output_path, timeout_seconds)
+            variables = json.loads(result_path.read_text())
         except subprocess.TimeoutExpired as error:
             raise UnavailableError(
                 "shell_profile_failed",
                 f"The profile of {shell} did not finish within {timeout_seconds:g} seconds.",
             ) from error
-        except OSError as error:
+        except (OSError, ValueError) as error:
             raise UnavailableError(
-                "shell_profile_failed", f"`{shell} -ilc` did not run its command: {error.strerror}."
+                "shell_profile_failed",
+                f"`{shell} -ilc` did not run its command. Check its profile for `exec` or `exit`.",
             ) from error
-    return variables
+        return ShellProfile(variables, output_path.read_text(errors="replace").strip())
+
+
+def _build_shell_command(shell: str, result_path: Path) -> list[str]:
+    script = shlex.join([sys.executable, "-I", "-c", _DUMP_SCRIPT, str(result_path)])
+    if Path(shell).name == "bash":
+        # A login bash reads .bashrc only if .bash_profile sources it.
+        script = shlex.join([shell, "-ic", script])
+    return [shell, "-ilc", script]
 
 
 def _run_detached(
-    command: list[str], environment: Mapping[str, str], timeout_seconds: float
+    command: list[str], environment: Mapping[str, str], output_path: Path, timeout_seconds: float
 ) -> None:
-    with subprocess.Popen(
-        command,
-        env=environment,
-        stdin=subprocess.DEVNULL,
-        stdout=subprocess.DEVNULL,
-        stderr=subprocess.DEVNULL,
-        start_new_session=True,
-    ) as process:
+    with (
+        output_path.open("wb") as output_file,
+        subprocess.Popen(
+            command,
+            env=environment,
+            stdin=subprocess.DEVNULL,
+            stdout=output_file,
+            stderr=subprocess.DEVNULL,
+            start_new_session=True,
+        ) as process,
+    ):
         try:
             process.wait(timeout_seconds)
         except subprocess.TimeoutExpired:
@@ -82,6 +104,8 @@ class UserEnvironment:
 
 
 def create_login_environment() -> UserEnvironment:
-    environment = UserEnvironment(dict(os.environ), lambda: load_user_environment(os.environ))
+    environment = UserEnvironment(
+        dict(os.environ), lambda: load_shell_profile(os.environ).variables
+    )
     environment.refresh()
     return environment

@@ -2,6 +2,7 @@
 
 import json
 import threading
+from contextlib import suppress
 from dataclasses import dataclass
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 
@@ -24,10 +25,6 @@ class ModelRequest:
     def text(self):
         """The conversation as JSON, for assertions on what the model was sent."""
         return json.dumps(self.body.get("input") or self.body["messages"], ensure_ascii=False)
-
-    @property
-    def tools_text(self):
-        return json.dumps(self.body.get("tools", []))
 
 
 class ModelServer:
@@ -87,6 +84,10 @@ class _RequestHandler(BaseHTTPRequestHandler):
         self.send_header("Content-Length", str(len(text.encode())))
         self.end_headers()
         self.wfile.write(text.encode())
+
+    def handle(self):
+        with suppress(ConnectionError):  # The CLI was interrupted during a `Pause`.
+            super().handle()
 
     def log_message(self, *_):
         pass

@@ -40,6 +40,7 @@ class ClaudeDriver:
     arguments: Sequence[str] = ()
     executable: str = "claude"
     is_interactive = True
+    login_screen_text = "Select login method"
 
     def build_command(self, request: LaunchRequest) -> list[str]:
         moggy_path = str(request.moggy_path)
@@ -62,6 +63,9 @@ class ClaudeDriver:
             *self.arguments,
             *("--", request.prompt),
         ]
+
+    def find_turn_error(self, transcript_path: Path) -> None:
+        """The StopFailure hook reports every failed turn."""
 
     def build_invocation(self, question: Question, environment: Mapping[str, str]) -> Invocation:
         command = [

@@ -10,6 +10,7 @@ from typing import Any
 
 from moggy.agents.arguments import has_option, iterate_options, select_options
 from moggy.agents.codex_overrides import build_hook_overrides, build_mcp_override, format_toml
+from moggy.agents.codex_transcript import read_turn_error, unwrap_api_error
 from moggy.agents.driver import LaunchRequest
 from moggy.agents.questions import Invocation, Question, QuestionError
 
@@ -37,6 +38,7 @@ class CodexDriver:
     arguments: Sequence[str] = ()
     executable: str = "codex"
     is_interactive = True
+    login_screen_text = "1. Sign in with ChatGPT"
 
     def build_command(self, request: LaunchRequest) -> list[str]:
         overrides = [
@@ -53,6 +55,9 @@ class CodexDriver:
         if request.conversation_id is None:
             return [self.executable, *options, "--", request.prompt]
         return [self.executable, "resume", *options, "--", request.conversation_id, request.prompt]
+
+    def find_turn_error(self, transcript_path: Path) -> str | None:
+        return read_turn_error(transcript_path)
 
     def build_invocation(self, question: Question, environment: Mapping[str, str]) -> Invocation:
         server_names = self._list_mcp_servers(question.directory, environment)
@@ -74,7 +79,7 @@ class CodexDriver:
             case {"type": "item.completed", "item": {"type": "agent_message", "text": str(text)}}:
                 return text
             case {"type": "turn.failed", "error": {"message": str(message)}}:
-                raise QuestionError(f"Codex could not answer: {_unwrap_api_error(message)}")
+                raise QuestionError(f"Codex could not answer: {unwrap_api_error(message)}")
         return answer
 
     def _build_permission_options(self) -> list[str]:
@@ -117,11 +122,3 @@ class CodexDriver:
             raise QuestionError(
                 "Codex could not read its configuration. Run `codex mcp list` on the computer."
             ) from error
-
-
-def _unwrap_api_error(message: str) -> str:
-    """Return the message inside a JSON error body, or else `message`."""
-    try:
-        return str(json.loads(message)["error"]["message"])
-    except (ValueError, LookupError, TypeError):
-        return message

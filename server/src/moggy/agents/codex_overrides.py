@@ -7,7 +7,6 @@ import re
 from moggy.agents.spool import DATA_DIRECTORY_VARIABLE, RUN_ID_VARIABLE
 
 _HOOK_EVENTS = (
-    "SessionStart",
     "UserPromptSubmit",
     "PostToolUse",
     "PermissionRequest",

@@ -3,13 +3,15 @@
 import logging
 import threading
 from collections.abc import Callable
-from datetime import timedelta
+from contextlib import suppress
 from pathlib import Path
 
 from moggy.agents.card_queue import CardQueue
 from moggy.agents.models import Run, RunStatus
 from moggy.agents.queries import list_open_runs
+from moggy.agents.run_events import RunEventHandler
 from moggy.agents.run_lifecycle import RunLifecycle
+from moggy.agents.run_monitor import RunMonitor
 from moggy.agents.run_panes import RunPanes
 from moggy.agents.spool_events import DatabaseChangeEvent, consume_spool_events
 from moggy.cards.service import StaleCardError
@@ -19,9 +21,6 @@ from moggy.tmux import Pane, TmuxError
 
 logger = logging.getLogger(__name__)
 
-# Start-up dialogs emit no hook event. Without one, a prompt is submitted within seconds.
-STARTUP_TIMEOUT = timedelta(seconds=20)
-
 
 class Dispatcher:
     def __init__(
@@ -30,7 +29,9 @@ class Dispatcher:
         spool_directory: Path,
         panes: RunPanes,
         lifecycle: RunLifecycle,
+        event_handler: RunEventHandler,
         queue: CardQueue,
+        monitor: RunMonitor,
     ) -> None:
         # Called with the card's id, or None, after another process wrote to the database.
         self.database_change_listeners: list[Callable[[str | None], None]] = []
@@ -38,23 +39,24 @@ class Dispatcher:
         self.lifecycle = lifecycle
         self._database = database
         self._spool_directory = spool_directory
+        self._event_handler = event_handler
         self._queue = queue
+        self._monitor = monitor
         self._lock = threading.Lock()
         self._may_have_panes = True
 
     def synchronize(self) -> None:
         """Apply spooled events, reconcile runs with tmux, then start approved cards."""
-        with self._lock:
+        # The concurrent action that made a card stale has scheduled a pass that repeats the step.
+        with self._lock, suppress(StaleCardError):
             # Panes are listed first: the last events of a pane that is dead now are in the spool.
             panes = self._list_panes()
-            try:
-                self._apply_spool_events()
-                if panes is not None:
-                    self._reconcile_runs(panes)
-            except StaleCardError:
-                # The user's concurrent action has scheduled another pass, which repeats this step.
-                return
+            self._apply_spool_events()
+            if panes is not None:
+                self._reconcile_runs(panes)
             self._queue.drain()
+            if panes:
+                self._monitor.poll_runs()
 
     def close_run(self, run_id: str, blocked_reason: str) -> None:
         """End a run at the user's request. A card that it was working on becomes Blocked."""
@@ -70,18 +72,17 @@ class Dispatcher:
         self.synchronize()
 
     def _list_panes(self) -> dict[str, Pane] | None:
-        """Return None if tmux does not answer, which says nothing about its panes."""
+        """Return None if tmux is not asked or does not answer, which says nothing of its panes."""
         with self._database.begin() as session:
             has_open_runs = bool(list_open_runs(session))
         if not has_open_runs and not self._may_have_panes:
-            return {}
+            return None
         try:
             panes = self.panes.list_panes()
         except TmuxError as error:
             logger.warning("Cannot list panes: %s", error.message)
-            self._may_have_panes = False
-            return None
-        self._may_have_panes = has_open_runs or bool(panes)
+            panes = None
+        self._may_have_panes = bool(panes)
         return panes
 
     def _apply_spool_events(self) -> None:
@@ -89,11 +90,9 @@ class Dispatcher:
             if isinstance(event, DatabaseChangeEvent):
                 for listener in self.database_change_listeners:
                     listener(event.card_id)
-                continue
-            with self._database.begin() as session:
-                run = session.get(Run, event.run_id)
-                if run is not None and run.status is not RunStatus.EXITED:
-                    self.lifecycle.apply_event(session, run, event)
+            else:
+                with self._database.begin() as session:
+                    self._event_handler.apply_event(session, event)
 
     def _reconcile_runs(self, panes: dict[str, Pane]) -> None:
         with self._database.begin() as session:
@@ -106,24 +105,23 @@ class Dispatcher:
 
     def _reconcile_run(self, run: Run, pane: Pane | None) -> None:
         is_running = run.status is not RunStatus.EXITED
-        failure_reason = None
-        if is_running and pane is None and run.controls_card and not self.panes.is_claimed(run):
-            # The host stopped between recording the run and launching it.
-            failure_reason = self.lifecycle.launch_run(run)
-            if failure_reason is None:
-                return
+        if pane is None and run.controls_card and not self.panes.is_claimed(run):
+            self._repeat_launch(run)
+        elif is_running and (pane is None or pane.is_dead):
+            with self._database.begin() as session:
+                session.add(run)
+                reason = f"The terminal of {run.agent_id} closed unexpectedly."
+                self.lifecycle.fail_run(session, run, reason)
+        elif pane is None or run.card.state is CardState.CANCELLED:
+            with self._database.begin() as session:
+                session.add(run)
+                self.lifecycle.close_run(session, run)
+
+    def _repeat_launch(self, run: Run) -> None:
+        """Launch a run that was recorded just before the host stopped."""
+        failure_reason = self.lifecycle.launch_run(run)
         with self._database.begin() as session:
             session.add(run)
-            if is_running and (pane is None or pane.is_dead):
-                reason = failure_reason or f"The terminal of {run.agent_id} closed unexpectedly."
-                self.lifecycle.fail_run(session, run, reason)
-            elif pane is None or run.card.state is CardState.CANCELLED:
-                self.lifecycle.close_run(session, run)
-            elif _is_held_at_startup(run):
-                reason = "Is held at a start-up question in its terminal."
-                self.lifecycle.set_status(session, run, RunStatus.WAITING, reason)
-
-
-def _is_held_at_startup(run: Run) -> bool:
-    is_starting = run.status is RunStatus.STARTING
-    return is_starting and get_current_time() - run.started_at > STARTUP_TIMEOUT
+            run.status_updated_at = get_current_time()
+            if failure_reason:
+                self.lifecycle.fail_launch(session, run, failure_reason)

@@ -4,7 +4,7 @@ import shutil
 from collections.abc import Mapping
 from dataclasses import dataclass
 from pathlib import Path
-from typing import Protocol
+from typing import Protocol, runtime_checkable
 
 
 @dataclass(frozen=True)
@@ -15,7 +15,6 @@ class LaunchRequest:
     conversation_id: str | None
     # The `moggy` executable, for hooks and the MCP server.
     moggy_path: Path
-    run_directory: Path
 
 
 class AgentDriver(Protocol):
@@ -27,6 +26,17 @@ class AgentDriver(Protocol):
         """Whether the CLI emits hook events, reports through MCP and outlives its turn."""
 
     def build_command(self, request: LaunchRequest) -> list[str]: ...
+
+
+@runtime_checkable
+class BuiltInDriver(Protocol):
+    """Detects the failures of an interactive CLI that emit no hook event."""
+
+    @property
+    def login_screen_text(self) -> str:
+        """Text that only the start-up screen of a logged-out CLI shows."""
+
+    def find_turn_error(self, transcript_path: Path) -> str | None: ...
 
 
 Drivers = Mapping[str, AgentDriver]

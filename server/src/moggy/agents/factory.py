@@ -1,7 +1,9 @@
 from moggy.agents.card_queue import CardQueue
 from moggy.agents.dispatcher import Dispatcher
 from moggy.agents.driver import Drivers
+from moggy.agents.run_events import RunEventHandler
 from moggy.agents.run_lifecycle import RunLifecycle
+from moggy.agents.run_monitor import RunMonitor
 from moggy.agents.run_panes import RunPanes
 from moggy.cards.service import CardService
 from moggy.database import Database
@@ -19,7 +21,14 @@ def create_dispatcher(
 ) -> Dispatcher:
     panes = RunPanes(settings, TmuxServer(settings, user_environment))
     lifecycle = RunLifecycle(cards, panes, drivers)
-    queue = CardQueue(
-        database, cards, lifecycle, drivers, user_environment, settings.max_running_cards
+    return Dispatcher(
+        database,
+        settings.spool_directory,
+        panes,
+        lifecycle,
+        RunEventHandler(lifecycle, drivers),
+        CardQueue(
+            database, cards, lifecycle, drivers, user_environment, settings.max_running_cards
+        ),
+        RunMonitor(database, panes, lifecycle, drivers),
     )
-    return Dispatcher(database, settings.spool_directory, panes, lifecycle, queue)

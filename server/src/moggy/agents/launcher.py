@@ -6,6 +6,9 @@ import os
 import signal
 import subprocess
 import sys
+from contextlib import suppress
+from functools import partial
+from typing import Any
 
 from moggy.agents.spool import (
     CLAIM_FILE_NAME,
@@ -14,6 +17,7 @@ from moggy.agents.spool import (
     write_run_event,
 )
 
+_PR_SET_PDEATHSIG = 1
 _PR_SET_CHILD_SUBREAPER = 36
 
 
@@ -27,26 +31,43 @@ def execute_run(run_id: str) -> None:
         launch = json.load(launch_file)
     os.unlink(launch_path)
 
-    _prepare_process()
+    received_signals: list[int] = []
+    # These signals are the agent's to handle. Unlike SIG_IGN, a handler is reset by exec.
+    for signal_number in (signal.SIGINT, signal.SIGQUIT):
+        signal.signal(signal_number, lambda number, _: received_signals.append(number))
     try:
-        agent_process = subprocess.Popen(
-            launch["command"],
-            cwd=launch["working_directory"],
-            env=launch["environment"] | {"TERM": os.environ["TERM"]},
-        )
+        agent_process = _start_agent(launch)
     except OSError as error:
         write_run_event(run_id, "launch_failure", reason=_describe_failure(error, launch))
         return
-    write_run_event(run_id, "exit", exit_status=_wait_for_exit(agent_process.pid))
+
+    def forward_signal(signal_number: int, _: object) -> None:
+        received_signals.append(signal_number)
+        with suppress(ProcessLookupError):
+            os.kill(agent_process.pid, signal_number)
+
+    signal.signal(signal.SIGTERM, forward_signal)
+    exit_status = _wait_for_exit(agent_process.pid)
+    if exit_status == 0 and received_signals:
+        # An agent that exits cleanly on Ctrl-C or at shutdown has not finished its card.
+        exit_status = -received_signals[-1]
+    write_run_event(run_id, "exit", exit_status=exit_status)
 
 
-def _prepare_process() -> None:
-    # Ctrl-C belongs to the agent. Unlike SIG_IGN, a handler is reset to the default by exec.
-    for signal_number in (signal.SIGINT, signal.SIGQUIT):
-        signal.signal(signal_number, lambda *_: None)
+def _start_agent(launch: dict[str, Any]) -> subprocess.Popen[bytes]:
+    prepare_agent = None
     if sys.platform == "linux":
+        prctl = ctypes.CDLL(None).prctl
         # Daemonized descendants are reparented to this process, where Cancel finds them.
-        ctypes.CDLL(None).prctl(_PR_SET_CHILD_SUBREAPER, 1, 0, 0, 0)
+        prctl(_PR_SET_CHILD_SUBREAPER, 1, 0, 0, 0)
+        # An agent that ignores SIGHUP would outlive its pane, and run beside its redispatch.
+        prepare_agent = partial(prctl, _PR_SET_PDEATHSIG, signal.SIGKILL, 0, 0, 0)
+    return subprocess.Popen(
+        launch["command"],
+        cwd=launch["working_directory"],
+        env=launch["environment"] | {"TERM": os.environ["TERM"]},
+        preexec_fn=prepare_agent,
+    )
 
 
 def _wait_for_exit(agent_process_id: int) -> int:
@@ -57,7 +78,7 @@ def _wait_for_exit(agent_process_id: int) -> int:
             return os.waitstatus_to_exitcode(wait_status)
 
 
-def _describe_failure(error: OSError, launch: dict[str, str]) -> str:
+def _describe_failure(error: OSError, launch: dict[str, Any]) -> str:
     executable = launch["command"][0]
     if not os.path.isdir(launch["working_directory"]):
         return (

@@ -4,9 +4,8 @@ import os
 import sys
 
 from moggy.agents.spool import (
-    REPORT_MARKER_NAME,
     RUN_ID_VARIABLE,
-    get_run_file_path,
+    get_report_marker_path,
     sanitize_text,
     write_run_event,
 )
@@ -24,10 +23,11 @@ def write_report(outcome: str, text: str) -> None:
         )
     if not text.strip():
         raise InvalidInputError("empty_report", "The report text must not be blank.")
-    with open(get_run_file_path(run_id, REPORT_MARKER_NAME), "w"):
-        write_run_event(
-            run_id, "report", outcome=outcome, text=sanitize_text(text, MAX_REPORT_LENGTH)
-        )
+    marker_path = get_report_marker_path(run_id, outcome)
+    if not os.path.isdir(os.path.dirname(marker_path)):
+        raise InvalidInputError("run_closed", f"The run {run_id} has ended and cannot report.")
+    write_run_event(run_id, "report", outcome=outcome, text=sanitize_text(text, MAX_REPORT_LENGTH))
+    open(marker_path, "w").close()
 
 
 def run_report_command(outcome: str, text: str) -> None:

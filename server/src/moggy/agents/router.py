@@ -1,11 +1,16 @@
+import sys
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import APIRouter
+from fastapi import APIRouter, FastAPI
 
 from moggy.agents.dispatcher import Dispatcher
 from moggy.agents.driver import Drivers, choose_default_agent, is_installed
+from moggy.agents.follow_ups import router as follow_ups
 from moggy.agents.queries import find_latest_run
 from moggy.agents.schemas import AgentOption, AgentOptionList, CardLog
+from moggy.agents.sleep_guard import UPDATE_INTERVAL_SECONDS, SleepGuard
 from moggy.cards.queries import get_card
 from moggy.cards.router import CardIdPath
 from moggy.dependencies import DatabaseDependency, UserEnvironmentDependency, depend_on_state
@@ -15,7 +20,22 @@ from moggy.projects.service import get_project
 DispatcherDependency = Annotated[Dispatcher, depend_on_state("dispatcher")]
 DriversDependency = Annotated[Drivers, depend_on_state("drivers")]
 
-router = APIRouter()
+
+@asynccontextmanager
+async def _prevent_sleep(app: FastAPI) -> AsyncIterator[None]:
+    guard = SleepGuard(app.state.database)
+    if sys.platform == "darwin" and app.state.settings.prevent_sleep:
+        app.state.scheduler.add_job(
+            guard.update_assertion, "interval", seconds=UPDATE_INTERVAL_SECONDS
+        )
+    try:
+        yield
+    finally:
+        guard.release_assertion()
+
+
+router = APIRouter(lifespan=_prevent_sleep)
+router.include_router(follow_ups.router)
 
 
 @router.get("/agents/options")

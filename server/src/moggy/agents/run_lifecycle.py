@@ -1,4 +1,4 @@
-"""How a run's events change the run and its card."""
+"""Every write to a run, and its effect on the run's card."""
 
 import logging
 from collections.abc import Callable
@@ -7,23 +7,18 @@ from functools import partial
 from sqlalchemy.orm import Session
 
 from moggy.agents.driver import Drivers
-from moggy.agents.models import Run, RunStatus
+from moggy.agents.models import Run, RunStatus, WaitingCause
 from moggy.agents.run_panes import RunPanes
-from moggy.agents.spool_events import (
-    ExitEvent,
-    HookEvent,
-    LaunchFailureEvent,
-    ReportEvent,
-    RunEvent,
-)
+from moggy.agents.screen_text import get_last_lines
 from moggy.cards.service import CardService
-from moggy.cards.states import CardAction
-from moggy.database import call_after_commit
+from moggy.cards.states import CardAction, CardState
+from moggy.database import call_after_commit, get_current_time
 from moggy.tmux import TmuxError
 
 logger = logging.getLogger(__name__)
 
 LAST_OUTPUT_LINE_COUNT = 6
+TERMINAL_REDISPATCH_NOTE = "Continued from the terminal."
 
 RunListener = Callable[[Run], None]
 
@@ -49,30 +44,30 @@ class RunLifecycle:
         _notify_listeners(self.launch_listeners, run)
         try:
             self._panes.launch(run, driver)
-        except (TmuxError, OSError) as error:
-            return f"{run.agent_name} could not start. {error}"
+        except TmuxError as error:
+            return f"{run.agent_name} could not start. {error.message} Fix that, then redispatch."
+        except OSError as error:
+            return f"{run.agent_name} could not start: {error.strerror}. Fix that, then redispatch."
         _notify_listeners(self.status_listeners, run)
         return None
 
-    def apply_event(self, session: Session, run: Run, event: RunEvent) -> None:
-        match event:
-            case ReportEvent(outcome=outcome, text=text):
-                action = CardAction.FINISH if outcome == "done" else CardAction.BLOCK
-                self._move_card(session, run, action, text)
-            case HookEvent():
-                self._apply_hook(session, run, event)
-            case ExitEvent(exit_status=exit_status):
-                self._apply_exit(session, run, exit_status)
-            case LaunchFailureEvent(reason=reason):
-                self.fail_run(session, run, reason)
+    def fail_launch(self, session: Session, run: Run, reason: str) -> None:
+        """Block the card of a run that got no pane. tmux is not asked: it may be missing."""
+        run.is_open = False
+        self._panes.remove_files(run.id)
+        self.fail_run(session, run, reason)
 
     def fail_run(self, session: Session, run: Run, reason: str) -> None:
         """Record that the process is gone, and block the card unless it has moved on."""
-        run.log_tail = self._panes.read_log_tail(run)
-        if last_output := _get_last_output(run):
+        if last_output := get_last_lines(self._panes.read_log_tail(run), LAST_OUTPUT_LINE_COUNT):
             reason = f"{reason}\n\nLast output:\n{last_output}"
-        self._move_card(session, run, CardAction.BLOCK, reason)
+        self.move_card(session, run, CardAction.BLOCK, reason)
         self.set_status(session, run, RunStatus.EXITED)
+
+    def fail_turn(self, session: Session, run: Run, reason: str) -> None:
+        """Block the card of an agent whose process lives on, and free its slot."""
+        self.move_card(session, run, CardAction.BLOCK, reason)
+        self.set_status(session, run, RunStatus.IDLE)
 
     def close_run(self, session: Session, run: Run) -> None:
         """End the run's processes and remove its pane, keeping the log tail."""
@@ -81,54 +76,48 @@ class RunLifecycle:
         run.is_open = False
         self.set_status(session, run, RunStatus.EXITED)
 
-    def set_status(
-        self, session: Session, run: Run, status: RunStatus, waiting_reason: str | None = None
-    ) -> None:
-        held_slot = run.holds_slot
-        run.status = status
-        if run.controls_card:
-            self._cards.update_details(session, run.card, waiting_reason=waiting_reason)
-        if held_slot and not run.holds_slot:
-            call_after_commit(session, partial(_notify_listeners, self.turn_end_listeners, run))
-        call_after_commit(session, partial(_notify_listeners, self.status_listeners, run))
-
-    def _move_card(self, session: Session, run: Run, action: CardAction, note: str | None) -> None:
+    def move_card(self, session: Session, run: Run, action: CardAction, note: str | None) -> None:
         if run.controls_card:
             run.log_tail = self._panes.read_log_tail(run)
             self._cards.apply_action(session, run.card, action, note)
 
-    def _apply_hook(self, session: Session, run: Run, event: HookEvent) -> None:
-        match event.name:
-            case "UserPromptSubmit":
-                run.conversation_id = event.conversation_id
-                self.set_status(session, run, RunStatus.WORKING)
-            case "PostToolUse":
-                self.set_status(session, run, RunStatus.WORKING)
-            case "PermissionRequest":
-                reason = f"Asks for permission: {event.detail}"
-                self.set_status(session, run, RunStatus.WAITING, reason)
-            case "Stop" | "Interrupt" if run.controls_card:
-                reason = event.detail or "Stopped without a report."
-                self.set_status(session, run, RunStatus.WAITING, reason)
-            case "Stop" | "Interrupt":
-                self.set_status(session, run, RunStatus.IDLE)
+    def resume_card(self, session: Session, run: Run) -> None:
+        """Move a Blocked or redispatched card to In progress: its agent has gone on in its pane."""
+        card = run.card
+        if card.state is CardState.BLOCKED:
+            self._cards.apply_action(session, card, CardAction.REDISPATCH, TERMINAL_REDISPATCH_NOTE)
+        self._cards.apply_action(session, card, CardAction.START, run.agent_id)
+        card.attempt_count += 1
+        run.attempt_number = card.attempt_count
+        session.flush()
 
-    def _apply_exit(self, session: Session, run: Run, exit_status: int) -> None:
-        driver = self._drivers.get(run.agent_name)
-        if exit_status == 0 and driver is not None and not driver.is_interactive:
+    def set_waiting(self, session: Session, run: Run, cause: WaitingCause, reason: str) -> None:
+        self._update_status(session, run, RunStatus.WAITING, cause, reason)
+
+    def set_status(self, session: Session, run: Run, status: RunStatus) -> None:
+        self._update_status(session, run, status, None, None)
+
+    def _update_status(
+        self,
+        session: Session,
+        run: Run,
+        status: RunStatus,
+        waiting_cause: WaitingCause | None,
+        waiting_reason: str | None,
+    ) -> None:
+        held_slot = run.holds_slot
+        is_repeated_progress = run.status is status is RunStatus.WORKING
+        run.status = status
+        run.status_updated_at = get_current_time()
+        run.waiting_cause = waiting_cause
+        run.waiting_reason = waiting_reason
+        if run.controls_card:
+            self._cards.update_details(session, run.card, waiting_reason=waiting_reason)
+        if held_slot and not run.holds_slot:
             run.log_tail = self._panes.read_log_tail(run)
-            self._move_card(session, run, CardAction.FINISH, None)
-            self.set_status(session, run, RunStatus.EXITED)
-        elif exit_status < 0:
-            self.fail_run(session, run, f"{run.agent_id} was ended by signal {-exit_status}.")
-        else:
-            reason = f"{run.agent_id} exited with status {exit_status} before it reported."
-            self.fail_run(session, run, reason)
-
-
-def _get_last_output(run: Run) -> str:
-    lines = [line for line in run.log_tail.split("\n") if line]
-    return "\n".join(lines[-LAST_OUTPUT_LINE_COUNT:])
+            call_after_commit(session, partial(_notify_listeners, self.turn_end_listeners, run))
+        if not is_repeated_progress:
+            call_after_commit(session, partial(_notify_listeners, self.status_listeners, run))
 
 
 def _notify_listeners(listeners: list[RunListener], run: Run) -> None:

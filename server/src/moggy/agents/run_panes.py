@@ -10,6 +10,7 @@ from pathlib import Path
 
 from moggy.agents.driver import AgentDriver, LaunchRequest
 from moggy.agents.models import SESSION_NAME_PREFIX, Run
+from moggy.agents.screen_text import remove_composer
 from moggy.agents.spool import CLAIM_FILE_NAME, LAUNCH_FILE_NAME, RUN_ID_VARIABLE
 from moggy.processes import end_process_tree
 from moggy.settings import Settings
@@ -17,8 +18,8 @@ from moggy.tmux import Pane, TmuxError, TmuxServer
 
 LOG_TAIL_LINE_COUNT = 60
 MAX_LOG_TAIL_LENGTH = 8000
-# -P keeps modules in the project directory from shadowing Moggy's imports.
-_MOGGY_COMMAND = [sys.executable, "-P", "-m", "moggy"]
+# -E and -P keep the user's PYTHONPATH and the project's modules from shadowing Moggy's imports.
+_MOGGY_COMMAND = [sys.executable, "-E", "-P", "-m", "moggy"]
 
 
 class RunPanes:
@@ -55,7 +56,6 @@ class RunPanes:
             prompt_path=run_directory / "prompt.md",
             conversation_id=run.conversation_id,
             moggy_path=self._moggy_path,
-            run_directory=run_directory,
         )
         request.prompt_path.write_bytes(run.prompt.encode())
         launch = {
@@ -70,12 +70,15 @@ class RunPanes:
             run.session_name, run.agent_id, [*_MOGGY_COMMAND, "exec-run", run.id]
         )
 
+    def capture_screen(self, run: Run) -> str:
+        text = self._tmux.capture_text(run.session_name, LOG_TAIL_LINE_COUNT)
+        return text[-MAX_LOG_TAIL_LENGTH:]
+
     def read_log_tail(self, run: Run) -> str:
         """Return the pane's last lines, or the stored ones if the pane is gone."""
         if run.is_open:
             with suppress(TmuxError):
-                text = self._tmux.capture_text(run.session_name, LOG_TAIL_LINE_COUNT)
-                return text[-MAX_LOG_TAIL_LENGTH:]
+                return remove_composer(self.capture_screen(run))
         return run.log_tail
 
     def remove(self, run_id: str) -> None:
@@ -84,6 +87,9 @@ class RunPanes:
             if not pane.is_dead:
                 end_process_tree(pane.process_id)
             self._tmux.kill_session(SESSION_NAME_PREFIX + run_id)
+        self.remove_files(run_id)
+
+    def remove_files(self, run_id: str) -> None:
         shutil.rmtree(self._get_run_directory(run_id), ignore_errors=True)
 
     def _get_run_directory(self, run_id: str) -> Path:

@@ -1,6 +1,7 @@
 """Runs the dispatcher: after a card changes, after a spool file appears, and on an interval."""
 
 import asyncio
+import logging
 import threading
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -9,11 +10,14 @@ from pathlib import Path
 
 from apscheduler.executors.pool import ThreadPoolExecutor
 from apscheduler.schedulers.background import BackgroundScheduler
+from sqlalchemy.exc import OperationalError
 from watchfiles import Change, awatch
 
 from moggy.agents.dispatcher import Dispatcher
 from moggy.cards.service import CardService
 from moggy.database import call_after_commit
+
+logger = logging.getLogger(__name__)
 
 RECONCILE_INTERVAL_SECONDS = 2
 
@@ -50,8 +54,13 @@ class DispatchTrigger:
     def _run_pass(self) -> None:
         with self._is_running:
             self._is_scheduled.release()
-            if not self._is_stopped:
+            if self._is_stopped:
+                return
+            try:
                 self._dispatcher.synchronize()
+            except OperationalError as error:
+                # Events stay in the spool and cards in the queue, so a later pass applies them.
+                logger.error("Dispatch is paused because the database failed: %s", error.orig)
 
 
 @asynccontextmanager

@@ -13,7 +13,6 @@ RUN_ID_VARIABLE = "MOGGY_RUN_ID"
 # Files in a run's directory.
 LAUNCH_FILE_NAME = "launch.json"
 CLAIM_FILE_NAME = "claimed"
-REPORT_MARKER_NAME = "reported"
 
 
 def write_spool_event(data_directory: str, event: dict[str, object]) -> None:
@@ -31,6 +30,11 @@ def write_run_event(run_id: str, event_type: str, **fields: object) -> None:
 
 def get_run_file_path(run_id: str, file_name: str) -> str:
     return os.path.join(os.environ[DATA_DIRECTORY_VARIABLE], "runs", run_id, file_name)
+
+
+def get_report_marker_path(run_id: str, outcome: str) -> str:
+    """The file whose existence tells `moggy hook` that the run has reported `outcome`."""
+    return get_run_file_path(run_id, f"reported-{outcome}")
 
 
 def sanitize_text(text: str, max_length: int) -> str:

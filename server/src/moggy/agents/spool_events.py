@@ -22,6 +22,7 @@ class HookEvent(BaseModel):
     run_id: str
     name: str
     conversation_id: str | None
+    transcript_path: str | None
     detail: str
 
 

@@ -1,5 +1,6 @@
 import os
 import re
+import shutil
 import subprocess
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
@@ -16,8 +17,9 @@ from moggy.errors import MoggyError
 from moggy.migrations import open_database
 from moggy.projects.service import list_projects
 from moggy.settings import Settings, load_settings
-from moggy.user_environment import load_user_environment
+from moggy.user_environment import load_shell_profile
 
+MIN_FREE_BYTES = 100 * 1024 * 1024
 _COLORS = {"ok": "green", "note": "yellow", "FAIL": "red"}
 
 
@@ -29,7 +31,7 @@ class Finding:
 
 
 def check_installation() -> None:
-    """Check git, tmux, the agent CLIs, the database and the network."""
+    """Check the shell profile, git, tmux, the agent CLIs, the database and the network."""
     findings = list(_collect_findings(load_settings()))
     for finding in findings:
         level = typer.style(f"{finding.level:<4}", fg=_COLORS[finding.level])
@@ -41,14 +43,19 @@ def check_installation() -> None:
 def _collect_findings(settings: Settings) -> Iterator[Finding]:
     environment: Mapping[str, str] = os.environ
     try:
-        environment = load_user_environment(os.environ)
+        profile = load_shell_profile(os.environ)
+        environment = profile.variables
         yield Finding("ok", "shell", "Agents get the variables of your login shell.")
+        if profile.output:
+            message = f"Its profile prints text, which Moggy ignores: {profile.output[:60]!r}"
+            yield Finding("note", "shell", message)
     except MoggyError as error:
         yield Finding("FAIL", "shell", error.message)
     yield _check_program(["git", "--version"], (2, 30), environment)
     yield _check_program(["tmux", "-V"], (3, 2), environment)
     yield from _check_agents(settings, environment)
     yield from _check_database(settings)
+    yield from _check_disk_space(settings)
     reachability = get_reachability(settings)
     if reachability.is_host_running:
         yield Finding("ok", "host", "Running.")
@@ -98,3 +105,10 @@ def _check_database(settings: Settings) -> Iterator[Finding]:
     for project in projects:
         if not Path(project.root_path).is_dir():
             yield Finding("FAIL", "project", f"{project.root_path} no longer exists.")
+
+
+def _check_disk_space(settings: Settings) -> Iterator[Finding]:
+    free_bytes = shutil.disk_usage(settings.data_directory).free
+    if free_bytes < MIN_FREE_BYTES:
+        message = f"Only {free_bytes // 2**20} MiB are free in {settings.data_directory}."
+        yield Finding("FAIL", "disk", message)
