@@ -76,6 +76,24 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.cardActionRequest,
       }),
     }),
+    listFollowUps: build.query<ListFollowUpsApiResponse, ListFollowUpsApiArg>({
+      query: queryArg => ({
+        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/follow-ups`,
+      }),
+    }),
+    askFollowUp: build.mutation<AskFollowUpApiResponse, AskFollowUpApiArg>({
+      query: queryArg => ({
+        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/follow-up`,
+        method: 'POST',
+        body: queryArg.followUpRequest,
+      }),
+    }),
+    retryFollowUp: build.mutation<RetryFollowUpApiResponse, RetryFollowUpApiArg>({
+      query: queryArg => ({
+        url: `/follow-ups/${encodeURIComponent(String(queryArg.followUpId))}/retry`,
+        method: 'POST',
+      }),
+    }),
     listAgentOptions: build.query<ListAgentOptionsApiResponse, ListAgentOptionsApiArg>({
       query: queryArg => ({
         url: `/agents/options`,
@@ -408,6 +426,19 @@ export type CancelCardApiArg = {
   cardId: string;
   cardActionRequest: CardActionRequest;
 };
+export type ListFollowUpsApiResponse = /** status 200 Successful Response */ FollowUpList;
+export type ListFollowUpsApiArg = {
+  cardId: string;
+};
+export type AskFollowUpApiResponse = /** status 200 Successful Response */ FollowUpRead;
+export type AskFollowUpApiArg = {
+  cardId: string;
+  followUpRequest: FollowUpRequest;
+};
+export type RetryFollowUpApiResponse = /** status 200 Successful Response */ FollowUpRead;
+export type RetryFollowUpApiArg = {
+  followUpId: string;
+};
 export type ListAgentOptionsApiResponse = /** status 200 Successful Response */ AgentOptionList;
 export type ListAgentOptionsApiArg = {
   projectId: string;
@@ -660,6 +691,27 @@ export type CardActionRequest = {
 export type RedispatchRequest = {
   updatedAt: string;
   note?: string | null;
+};
+export type FollowUpStatus = 'answering' | 'answered' | 'failed';
+export type FollowUpRead = {
+  id: string;
+  cardId: string;
+  question: string;
+  status: FollowUpStatus;
+  responderName: string;
+  isFromRecords: boolean;
+  answer: string | null;
+  failureReason: string | null;
+  createdAt: string;
+};
+export type FollowUpList = {
+  followUps: FollowUpRead[];
+  /** Why no question can be answered, if so. */
+  unavailableReason: string | null;
+};
+export type FollowUpRequest = {
+  updatedAt: string;
+  question: string;
 };
 export type AgentOption = {
   name: string;
@@ -964,6 +1016,10 @@ export type ErrorFrame = {
   code: string;
   message: string;
 };
+export type FollowUpsChangedFrame = {
+  type: 'follow_ups.changed';
+  cardId: string;
+};
 export type CardChangesRecordedFrame = {
   type: 'git.card_changes_recorded';
   cardId: string;
@@ -1010,6 +1066,9 @@ export type ServerFrame =
   | ({
       type: 'error';
     } & ErrorFrame)
+  | ({
+      type: 'follow_ups.changed';
+    } & FollowUpsChangedFrame)
   | ({
       type: 'git.card_changes_recorded';
     } & CardChangesRecordedFrame)
@@ -1074,6 +1133,10 @@ export const {
   useRejectCardMutation,
   useRedispatchCardMutation,
   useCancelCardMutation,
+  useListFollowUpsQuery,
+  useLazyListFollowUpsQuery,
+  useAskFollowUpMutation,
+  useRetryFollowUpMutation,
   useListAgentOptionsQuery,
   useLazyListAgentOptionsQuery,
   useGetCardLogQuery,
