@@ -1,5 +1,12 @@
-import type { NotificationServices } from '../../src/platform/notificationServices';
+import { FakeBackgroundDelivery } from './FakeBackgroundDelivery';
+import { FakeNotificationCenter } from './FakeNotificationCenter';
+import { FakePushGateway } from './FakePushGateway';
 
-export function createFakeNotificationServices(): NotificationServices {
-  return {};
+export function createFakeNotificationServices() {
+  const pushGateway = new FakePushGateway();
+  return {
+    notificationCenter: new FakeNotificationCenter(),
+    backgroundDelivery: new FakeBackgroundDelivery(),
+    createPushGateway: () => pushGateway,
+  };
 }

@@ -1,1 +1,6 @@
-export const notificationScreens = <></>;
+import { Stack } from '../navigation/routes';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+
+export const notificationScreens = (
+  <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+);

@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `callback` on mount, when it changes, and on each return to the foreground. */
+export function useForegroundEffect(callback: () => unknown): void {
+  useEffect(() => {
+    callback();
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        callback();
+      }
+    });
+    return () => subscription.remove();
+  }, [callback]);
+}

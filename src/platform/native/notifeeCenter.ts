@@ -1,0 +1,54 @@
+import notifee, {
+  AuthorizationStatus,
+  type Event,
+  EventType,
+  type NotificationSettings,
+} from '@notifee/react-native';
+
+import type { NotificationCenter, NotificationPermission } from '../notificationServices';
+import {
+  createNotifeeNotification,
+  getAndroidChannel,
+  IOS_CATEGORIES,
+  readResponse,
+} from './notifeeContent';
+
+function convertSettings({ authorizationStatus }: NotificationSettings): NotificationPermission {
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
+    return 'undetermined';
+  }
+  return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+}
+
+export const notifeeCenter: NotificationCenter = {
+  getPermission: async () => convertSettings(await notifee.getNotificationSettings()),
+  requestPermission: async () => convertSettings(await notifee.requestPermission()),
+
+  async display(notification) {
+    await notifee.createChannel(getAndroidChannel(notification.kind));
+    await notifee.displayNotification(createNotifeeNotification(notification));
+  },
+  withdraw: notificationIds => notifee.cancelDisplayedNotifications(notificationIds),
+  withdrawAll: () => notifee.cancelDisplayedNotifications(),
+
+  setResponseHandler(handler) {
+    async function handleEvent({ type, detail }: Event) {
+      const isPress = type === EventType.PRESS || type === EventType.ACTION_PRESS;
+      const response = readResponse(detail.notification, detail.pressAction?.id);
+      if (isPress && response) {
+        await handler(response);
+      }
+    }
+    notifee.setNotificationCategories(IOS_CATEGORIES);
+    notifee.onForegroundEvent(handleEvent);
+    notifee.onBackgroundEvent(handleEvent);
+    // On Android, the tap that launches the app can precede every listener. Notifee also reports
+    // other actions here, after their event, so they would be sent twice.
+    notifee.getInitialNotification().then(initial => {
+      const response = readResponse(initial?.notification, initial?.pressAction?.id);
+      if (response?.actionId === 'open') {
+        handler(response);
+      }
+    });
+  },
+};
