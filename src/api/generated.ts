@@ -358,6 +358,28 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getNotificationSettings: build.query<
+      GetNotificationSettingsApiResponse,
+      GetNotificationSettingsApiArg
+    >({
+      query: () => ({ url: `/notifications/settings` }),
+    }),
+    updateNotificationPreferences: build.mutation<
+      UpdateNotificationPreferencesApiResponse,
+      UpdateNotificationPreferencesApiArg
+    >({
+      query: queryArg => ({
+        url: `/notifications/preferences`,
+        method: 'PATCH',
+        body: queryArg.notificationPreferencesUpdate,
+      }),
+    }),
+    sendTestNotification: build.mutation<
+      SendTestNotificationApiResponse,
+      SendTestNotificationApiArg
+    >({
+      query: () => ({ url: `/notifications/test`, method: 'POST' }),
+    }),
     serverFrameserverFrameGet: build.query<
       ServerFrameserverFrameGetApiResponse,
       ServerFrameserverFrameGetApiArg
@@ -595,6 +617,16 @@ export type UploadAttachmentApiArg = {
   projectId: string;
   bodyUploadAttachment: BodyUploadAttachment;
 };
+export type GetNotificationSettingsApiResponse =
+  /** status 200 Successful Response */ NotificationSettings;
+export type GetNotificationSettingsApiArg = void;
+export type UpdateNotificationPreferencesApiResponse =
+  /** status 200 Successful Response */ NotificationPreferences;
+export type UpdateNotificationPreferencesApiArg = {
+  notificationPreferencesUpdate: NotificationPreferencesUpdate;
+};
+export type SendTestNotificationApiResponse = unknown;
+export type SendTestNotificationApiArg = void;
 export type ServerFrameserverFrameGetApiResponse =
   /** status 200 Successful Response */ ServerFrame;
 export type ServerFrameserverFrameGetApiArg = void;
@@ -997,6 +1029,23 @@ export type BodyUploadAttachment = {
   photo: Blob;
   thumbnailUri?: string | null;
 };
+export type NotificationPreferences = {
+  proposals: boolean;
+  blocked: boolean;
+  finished: boolean;
+  waiting: boolean;
+};
+export type EmailStatus = 'off' | 'on' | 'failing';
+export type NotificationSettings = {
+  preferences: NotificationPreferences;
+  emailStatus: EmailStatus;
+};
+export type NotificationPreferencesUpdate = {
+  proposals?: boolean | null;
+  blocked?: boolean | null;
+  finished?: boolean | null;
+  waiting?: boolean | null;
+};
 export type AssistantMessageFrame = {
   type: 'assistant.message';
   message: AssistantMessage;
@@ -1187,6 +1236,10 @@ export const {
   useStopAnswerMutation,
   useRetryAnswerMutation,
   useUploadAttachmentMutation,
+  useGetNotificationSettingsQuery,
+  useLazyGetNotificationSettingsQuery,
+  useUpdateNotificationPreferencesMutation,
+  useSendTestNotificationMutation,
   useServerFrameserverFrameGetQuery,
   useLazyServerFrameserverFrameGetQuery,
   useClientFrameclientFrameGetQuery,
