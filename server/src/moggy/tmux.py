@@ -10,6 +10,9 @@ from moggy.settings import Settings
 from moggy.user_environment import UserEnvironment
 
 COMMAND_TIMEOUT_SECONDS = 10
+# The size of a pane that no client is attached to.
+DEFAULT_COLUMN_COUNT = 120
+DEFAULT_ROW_COUNT = 40
 _CONFIG_PATH = Path(__file__).with_name("tmux.conf")
 _NO_SERVER_MESSAGES = ("no server running", "No such file or directory")
 
@@ -84,7 +87,8 @@ class TmuxServer:
     def create_session(self, session_name: str, window_name: str, command: list[str]) -> None:
         """Start `command`, which needs two or more arguments to bypass the shell."""
         names = ("-s", session_name, "-n", window_name)
-        self.run_command("new-session", "-d", *names, "-x", "120", "-y", "40", "--", *command)
+        size = ("-x", str(DEFAULT_COLUMN_COUNT), "-y", str(DEFAULT_ROW_COUNT))
+        self.run_command("new-session", "-d", *names, *size, "--", *command)
 
     def kill_session(self, session_name: str) -> None:
         self.run_command("kill-session", "-t", f"={session_name}")
