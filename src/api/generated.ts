@@ -305,6 +305,23 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listTerminalTabs: build.query<ListTerminalTabsApiResponse, ListTerminalTabsApiArg>({
+      query: queryArg => ({
+        url: `/terminal/tabs`,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    reopenMainTerminal: build.mutation<ReopenMainTerminalApiResponse, ReopenMainTerminalApiArg>({
+      query: queryArg => ({
+        url: `/terminal/main`,
+        method: 'POST',
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
     getStewardInfo: build.query<GetStewardInfoApiResponse, GetStewardInfoApiArg>({
       query: () => ({ url: `/assistant` }),
     }),
@@ -584,6 +601,14 @@ export type GetFileDataApiArg = {
 export type SearchFilesApiResponse = /** status 200 Successful Response */ SearchResults;
 export type SearchFilesApiArg = {
   query: string;
+  projectId: string;
+};
+export type ListTerminalTabsApiResponse = /** status 200 Successful Response */ TerminalTabList;
+export type ListTerminalTabsApiArg = {
+  projectId: string;
+};
+export type ReopenMainTerminalApiResponse = /** status 200 Successful Response */ TerminalTabList;
+export type ReopenMainTerminalApiArg = {
   projectId: string;
 };
 export type GetStewardInfoApiResponse = /** status 200 Successful Response */ StewardInfo;
@@ -954,6 +979,20 @@ export type SearchResults = {
   matches: ContentMatch[];
   isTruncated: boolean;
 };
+export type TerminalStatus = 'working' | 'waiting' | 'blocked' | 'done' | 'idle';
+export type TerminalTab = {
+  id: string;
+  kind: 'main' | 'agent';
+  title: string;
+  open: boolean;
+  status: TerminalStatus;
+  agentId: string | null;
+  cardId: string | null;
+  cardTitle: string | null;
+};
+export type TerminalTabList = {
+  tabs: TerminalTab[];
+};
 export type StewardInfo = {
   /** Null if answers come from the records alone. */
   agentName: string | null;
@@ -1102,6 +1141,27 @@ export type OutboxFrame = {
 export type ProjectsChangedFrame = {
   type: 'projects.changed';
 };
+export type TerminalDetachedFrame = {
+  type: 'terminal.detached';
+  tabId: string;
+  message: string;
+};
+export type SnapshotSize = {
+  columnCount: number;
+  rowCount: number;
+};
+export type TerminalOutputFrame = {
+  type: 'terminal.output';
+  tabId: string;
+  sequence: number;
+  data: string;
+  snapshotSize: SnapshotSize | null;
+};
+export type TerminalTabsFrame = {
+  type: 'terminal.tabs';
+  projectId: string;
+  tabs: TerminalTab[];
+};
 export type ServerFrame =
   | ({
       type: 'assistant.message';
@@ -1135,7 +1195,16 @@ export type ServerFrame =
     } & OutboxFrame)
   | ({
       type: 'projects.changed';
-    } & ProjectsChangedFrame);
+    } & ProjectsChangedFrame)
+  | ({
+      type: 'terminal.detached';
+    } & TerminalDetachedFrame)
+  | ({
+      type: 'terminal.output';
+    } & TerminalOutputFrame)
+  | ({
+      type: 'terminal.tabs';
+    } & TerminalTabsFrame);
 export type GitWatchFrame = {
   type: 'git.watch';
   projectId: string | null;
@@ -1150,6 +1219,38 @@ export type SubscribeFrame = {
 export type PingFrame = {
   type: 'ping';
 };
+export type TerminalAcknowledgeFrame = {
+  type: 'terminal.acknowledge';
+  sequence: number;
+};
+export type TerminalCloseFrame = {
+  type: 'terminal.close';
+  tabId: string;
+};
+export type TerminalInputFrame = {
+  type: 'terminal.input';
+  tabId: string;
+  data: string;
+  isPaste: boolean;
+};
+export type TerminalSize = {
+  columnCount: number;
+  rowCount: number;
+};
+export type TerminalResizeFrame = {
+  type: 'terminal.resize';
+  tabId: string;
+  size: TerminalSize;
+};
+export type TerminalUnwatchFrame = {
+  type: 'terminal.unwatch';
+  tabId: string;
+};
+export type TerminalWatchFrame = {
+  type: 'terminal.watch';
+  tabId: string;
+  size: TerminalSize;
+};
 export type ClientFrame =
   | ({
       type: 'git.watch';
@@ -1162,7 +1263,25 @@ export type ClientFrame =
     } & SubscribeFrame)
   | ({
       type: 'ping';
-    } & PingFrame);
+    } & PingFrame)
+  | ({
+      type: 'terminal.acknowledge';
+    } & TerminalAcknowledgeFrame)
+  | ({
+      type: 'terminal.close';
+    } & TerminalCloseFrame)
+  | ({
+      type: 'terminal.input';
+    } & TerminalInputFrame)
+  | ({
+      type: 'terminal.resize';
+    } & TerminalResizeFrame)
+  | ({
+      type: 'terminal.unwatch';
+    } & TerminalUnwatchFrame)
+  | ({
+      type: 'terminal.watch';
+    } & TerminalWatchFrame);
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -1226,6 +1345,9 @@ export const {
   useLazyGetFileDataQuery,
   useSearchFilesQuery,
   useLazySearchFilesQuery,
+  useListTerminalTabsQuery,
+  useLazyListTerminalTabsQuery,
+  useReopenMainTerminalMutation,
   useGetStewardInfoQuery,
   useLazyGetStewardInfoQuery,
   useListAssistantMessagesQuery,
