@@ -22,6 +22,16 @@ const USER_MESSAGES: Record<string, string> = {
   invalid_transition: 'Card changed, review again',
   card_not_found: 'This card was deleted.',
   project_not_found: 'This project was removed from your computer.',
+  diff_stale: 'This file changed, review it again',
+  file_not_changed: 'The changes moved on, review them again',
+  commit_in_progress: 'A commit is still running its hooks. Try again when it ends.',
+  commit_not_found: 'This commit is no longer in the repository.',
+  snapshot_not_found: 'These changes are no longer on your computer.',
+  not_a_repository: 'This project isn’t in a git repository.',
+  git_locked:
+    'Another git command is running. If none is, delete .git/index.lock on your computer.',
+  git_missing: 'Git isn’t installed on your computer. Install it, then restart Moggy there.',
+  git_timeout: 'Git took too long to answer. Try again.',
 };
 
 export function isHostError(error: unknown): error is HostError {
