@@ -1,5 +1,6 @@
 import type { WatchServices } from '../../src/platform/watchServices';
+import { FakeWatchBridge } from './FakeWatchBridge';
 
 export function createFakeWatchServices(): WatchServices {
-  return {};
+  return { watchBridge: new FakeWatchBridge() };
 }

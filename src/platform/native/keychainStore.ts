@@ -2,6 +2,8 @@ import * as Keychain from 'react-native-keychain';
 
 import type { KeyValueStore } from '../services';
 
+// Without `accessGroup`, iOS stores an item in the first group of Moggy.entitlements. The
+// notification service extension shares that group, and finds the pairing by this service name.
 function getOptions(key: string) {
   return { service: `dev.moggy.app.${key}` };
 }
