@@ -20,6 +20,11 @@ const NATIVE_ADAPTER_IMPORTS = {
   message: 'Only src/platform/native imports native modules. Use Services instead.',
 };
 
+const SCREEN_IMPORTS = {
+  group: ['**/screens/**'],
+  message: 'Shared code never imports a screen.',
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -34,6 +39,16 @@ module.exports = {
       excludedFiles: ['**/*.test.*'],
       rules: {
         'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, NATIVE_ADAPTER_IMPORTS] }],
+      },
+    },
+    {
+      files: ['src/{api,components,hooks,platform,session,store,theme,utils}/**'],
+      excludedFiles: ['**/*.test.*'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          { patterns: [DEV_IMPORTS, NATIVE_ADAPTER_IMPORTS, SCREEN_IMPORTS] },
+        ],
       },
     },
     {
