@@ -1,9 +1,16 @@
 import { createRequiredContext } from '../utils/createRequiredContext';
-import type { AssistantFocus } from './useAssistantFocus';
+
+export type AssistantFocus = {
+  projectId: string;
+  cardId?: string;
+  path?: string;
+  commitHash?: string;
+};
 
 export type AssistantControls = {
-  toggleAssistant(): void;
   openAssistant(): void;
+  closeAssistant(): void;
+  toggleAssistant(): void;
   /** Returns a function that removes `focus` again. */
   addFocus(focus: AssistantFocus): () => void;
 };

@@ -1,16 +1,81 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { AssistantContext, type AssistantControls } from './AssistantContext';
+import { useIsWide } from '../hooks/useLayout';
+import { useServerFrame } from '../hooks/useServerFrame';
+import { navigationRef } from '../navigation/routes';
+import { useAppStore } from '../store/hooks';
+import { AssistantContent } from './AssistantContent';
+import { AssistantContext, type AssistantControls, type AssistantFocus } from './AssistantContext';
+import { AssistantPanel } from './panel/AssistantPanel';
+import { storeMessages } from './thread/threadState';
 
+/** Combines the focuses of one screen, so that a section's file wins over the bare project. */
+function mergeFocuses(projectId: string, focuses: AssistantFocus[]): AssistantFocus {
+  const findValue = (name: keyof AssistantFocus) =>
+    focuses.find(focus => focus.projectId === projectId && focus[name])?.[name];
+  return {
+    projectId,
+    cardId: findValue('cardId'),
+    path: findValue('path'),
+    commitHash: findValue('commitHash'),
+  };
+}
+
+function getRouteProjectId(): string | undefined {
+  const params = navigationRef.getCurrentRoute()?.params as { projectId?: string } | undefined;
+  return params?.projectId;
+}
+
+/** Draws the steward over the navigator, so that it stays open from one screen to the next. */
 export function AssistantProvider({ children }: { children: ReactNode }) {
-  const [, setIsOpen] = useState(false);
+  const store = useAppStore();
+  const isWide = useIsWide();
+  const [isOpen, setIsOpen] = useState(false);
+  const [focuses, setFocuses] = useState<AssistantFocus[]>([]);
+  const [routeProjectId, setRouteProjectId] = useState<string>();
   const controls = useMemo<AssistantControls>(
     () => ({
-      toggleAssistant: () => setIsOpen(wasOpen => !wasOpen),
       openAssistant: () => setIsOpen(true),
-      addFocus: () => () => {},
+      closeAssistant: () => setIsOpen(false),
+      toggleAssistant: () => setIsOpen(wasOpen => !wasOpen),
+      addFocus(focus) {
+        setFocuses(current => [focus, ...current]);
+        return () => setFocuses(current => current.filter(other => other !== focus));
+      },
     }),
     [],
   );
-  return <AssistantContext.Provider value={controls}>{children}</AssistantContext.Provider>;
+
+  useEffect(
+    () =>
+      navigationRef.addListener('state', () => {
+        setRouteProjectId(getRouteProjectId());
+        if (navigationRef.getCurrentRoute()?.name === 'Pairing') {
+          setIsOpen(false);
+        }
+      }),
+    [],
+  );
+  // An answer that arrives while the steward is closed must still reach the offline copy.
+  useServerFrame('assistant.message', ({ message }) =>
+    storeMessages(store, message.projectId, [message]),
+  );
+
+  return (
+    <AssistantContext.Provider value={controls}>
+      <View style={styles.fill}>
+        <View aria-hidden={isOpen && !isWide} style={styles.fill}>
+          {children}
+        </View>
+        <AssistantPanel isOpen={isOpen}>
+          <AssistantContent
+            focus={routeProjectId ? mergeFocuses(routeProjectId, focuses) : undefined}
+          />
+        </AssistantPanel>
+      </View>
+    </AssistantContext.Provider>
+  );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

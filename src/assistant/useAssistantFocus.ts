@@ -1,9 +1,17 @@
-export type AssistantFocus = {
-  projectId: string;
-  cardId?: string;
-  path?: string;
-  commitHash?: string;
-};
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { type AssistantFocus, useAssistantControls } from './AssistantContext';
+
+export type { AssistantFocus };
 
 /** While the calling screen is focused, tells the steward what "this" refers to. */
-export function useAssistantFocus(_focus: AssistantFocus): void {}
+export function useAssistantFocus({ projectId, cardId, path, commitHash }: AssistantFocus): void {
+  const { addFocus } = useAssistantControls();
+  useFocusEffect(
+    useCallback(
+      () => addFocus({ projectId, cardId, path, commitHash }),
+      [addFocus, projectId, cardId, path, commitHash],
+    ),
+  );
+}

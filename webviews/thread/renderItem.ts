@@ -1,6 +1,10 @@
 import type { AnswerSource, CodeQuote } from '../../src/api/generated';
 import { formatQuoteLocation } from '../../src/assistant/formatQuoteLocation';
-import type { ItemAction, ThreadEvent, ThreadItem } from '../../src/assistant/thread/threadProtocol';
+import type {
+  ItemAction,
+  ThreadEvent,
+  ThreadItem,
+} from '../../src/assistant/thread/threadProtocol';
 import { highlightCode } from '../markdown/highlightCode';
 import { renderMarkdown } from '../markdown/renderMarkdown';
 import { createButton, createElement } from './elements';

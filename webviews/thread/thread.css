@@ -12,7 +12,12 @@ figure {
   overflow: hidden auto;
   overflow-anchor: none;
   overscroll-behavior: contain;
-  mask-image: linear-gradient(transparent, var(--text) 8px, var(--text) calc(100% - 8px), transparent);
+  mask-image: linear-gradient(
+    transparent,
+    var(--text) 8px,
+    var(--text) calc(100% - 8px),
+    transparent
+  );
 }
 .list {
   display: flex;
@@ -154,7 +159,9 @@ button:active {
   margin: 0;
   padding: 8px 12px;
   overflow: auto;
-  font: 1em/1.67 Menlo, monospace;
+  font:
+    1em/1.67 Menlo,
+    monospace;
   tab-size: 4;
 }
 

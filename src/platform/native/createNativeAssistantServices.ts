@@ -52,7 +52,11 @@ async function pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoP
   if (source === 'camera' && !(await VisionCamera.requestCameraPermission())) {
     return { failure: 'denied' };
   }
-  const { assets = [], errorCode, errorMessage } = await (source === 'camera'
+  const {
+    assets = [],
+    errorCode,
+    errorMessage,
+  } = await (source === 'camera'
     ? launchCamera(PICKER_OPTIONS)
     : launchImageLibrary({ ...PICKER_OPTIONS, selectionLimit: maxCount }));
   if (errorCode === 'others') {

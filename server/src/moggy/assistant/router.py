@@ -4,6 +4,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, FastAPI, Form, Path, Query, UploadFile
 
+from moggy.assistant.answerer import Answerer
+from moggy.assistant.attachments import AttachmentStore
+from moggy.assistant.records import RecordReader
 from moggy.assistant.schemas import (
     ID_PATTERN,
     AnswerRetryRequest,
@@ -14,7 +17,8 @@ from moggy.assistant.schemas import (
     QuestionCreate,
     StewardInfo,
 )
-from moggy.assistant.service import Steward, create_steward
+from moggy.assistant.service import Steward
+from moggy.assistant.thread import ThreadStore
 from moggy.dependencies import depend_on_state
 from moggy.projects.dependencies import ProjectIdQuery
 
@@ -22,6 +26,9 @@ MAX_THUMBNAIL_LENGTH = 32_000
 MAX_SEQUENCE_NUMBER = 2**31 - 1
 
 StewardDependency = Annotated[Steward, depend_on_state("steward")]
+AnswererDependency = Annotated[Answerer, depend_on_state("steward_answerer")]
+ThreadDependency = Annotated[ThreadStore, depend_on_state("steward_thread")]
+AttachmentsDependency = Annotated[AttachmentStore, depend_on_state("steward_attachments")]
 AnswerIdPath = Annotated[str, Path(alias="answerId", pattern=ID_PATTERN)]
 ThumbnailField = Annotated[
     str | None,
@@ -35,8 +42,17 @@ ThumbnailField = Annotated[
 
 @asynccontextmanager
 async def _run_steward(app: FastAPI) -> AsyncIterator[None]:
-    app.state.steward = create_steward(app.state)
-    async with app.state.steward.run():
+    state = app.state
+    attachments = AttachmentStore(state.database, state.settings.data_directory / "attachments")
+    attachments.delete_unused_photos()
+    thread = ThreadStore(state.database, state.event_hub)
+    records = RecordReader(state.database, state.dispatcher.panes, state.user_environment)
+    answerer = Answerer(state.settings.steward, state.drivers, records, thread, attachments)
+    state.steward_attachments = attachments
+    state.steward_thread = thread
+    state.steward_answerer = answerer
+    state.steward = Steward(thread, answerer)
+    async with state.steward.run():
         yield
 
 
@@ -44,19 +60,19 @@ router = APIRouter(prefix="/assistant", lifespan=_run_steward)
 
 
 @router.get("")
-def get_steward_info(steward: StewardDependency) -> StewardInfo:
+def get_steward_info(answerer: AnswererDependency) -> StewardInfo:
     """The agent CLI that answers questions."""
-    return steward.get_info()
+    return answerer.get_info()
 
 
 @router.get("/messages")
 def list_assistant_messages(
     project_id: ProjectIdQuery,
-    steward: StewardDependency,
+    thread: ThreadDependency,
     before: Annotated[int | None, Query(ge=0, le=MAX_SEQUENCE_NUMBER)] = None,
 ) -> MessagePage:
     """The newest page of the thread, or the page that precedes the sequenceNumber `before`."""
-    return steward.thread.list_messages(project_id, before)
+    return thread.list_messages(project_id, before)
 
 
 @router.post("/messages")
@@ -68,8 +84,8 @@ async def ask_steward(
 
 
 @router.get("/answers/{answerId}")
-def get_answer(answer_id: AnswerIdPath, steward: StewardDependency) -> AssistantMessage:
-    return steward.thread.get_answer(answer_id)
+def get_answer(answer_id: AnswerIdPath, thread: ThreadDependency) -> AssistantMessage:
+    return thread.get_answer(answer_id)
 
 
 @router.post("/answers/{answerId}/stop")
@@ -90,9 +106,9 @@ def upload_attachment(
     project_id: ProjectIdQuery,
     attachment_id: Annotated[str, Path(alias="attachmentId", pattern=ID_PATTERN)],
     photo: UploadFile,
-    steward: StewardDependency,
+    attachments: AttachmentsDependency,
     thumbnail_uri: ThumbnailField = None,
 ) -> AttachmentRead:
     """Stores one JPEG or PNG of at most 2 MB, for a question's `attachmentIds`."""
     content = photo.file.read()
-    return steward.attachments.save_photo(project_id, attachment_id, content, thumbnail_uri)
+    return attachments.save_photo(project_id, attachment_id, content, thumbnail_uri)

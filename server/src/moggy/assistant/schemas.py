@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field, model_validator
 from moggy.assistant.models import MessageRole, MessageStatus
 from moggy.cards.states import CardState
 from moggy.events.schemas import ServerFrame
+from moggy.git.schemas import CommitHash
 from moggy.schemas import ApiModel, reject_unstorable_characters
 
 MAX_PHOTO_COUNT = 4
@@ -36,7 +37,7 @@ class ScreenFocus(ApiModel):
 
     card_id: ShortText | None = None
     path: ShortText | None = None
-    commit_hash: str | None = Field(default=None, pattern=r"^[0-9a-f]{4,64}$")
+    commit_hash: CommitHash | None = None
 
 
 class QuestionCreate(ApiModel):

@@ -1,6 +1,6 @@
 """Every read and write of a project's thread, and the events that announce the writes."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
@@ -90,25 +90,42 @@ class ThreadStore:
         self._publish_messages([exchange.question, exchange.answer])
         return exchange
 
-    def update_answer(self, answer_id: str, **values: object) -> AssistantMessage:
+    def update_unfinished_answer(self, answer_id: str, **values: object) -> None:
+        """Do nothing once the answer has ended, so that a late write cannot follow a stop."""
+        self._update_answer(answer_id, MessageStatus.ANSWERING, values)
+
+    def reset_answer(self, answer: AssistantMessage, agent_name: str | None) -> AssistantMessage:
+        values = {
+            "status": MessageStatus.ANSWERING,
+            "text": "",
+            "failure_reason": None,
+            "agent_name": agent_name,
+        }
+        self._update_answer(answer.id, answer.status, values)
+        return self.get_answer(answer.id)
+
+    def fail_unfinished_answers(self, failure_reason: str) -> None:
+        """Publishes nothing, because it runs before the host accepts connections."""
         with self._database.begin() as session:
             session.execute(
                 update(Message)
-                .filter_by(id=answer_id)
-                .values(revision=Message.revision + 1, **values)
+                .filter_by(status=MessageStatus.ANSWERING)
+                .values(
+                    status=MessageStatus.FAILED,
+                    failure_reason=failure_reason,
+                    revision=Message.revision + 1,
+                )
             )
-            answer = AssistantMessage.model_validate(_get_answer_row(session, answer_id))
-        self._publish_messages([answer])
-        return answer
 
-    def fail_unfinished_answers(self, failure_reason: str) -> None:
+    def _update_answer(
+        self, answer_id: str, expected_status: MessageStatus, values: Mapping[str, object]
+    ) -> None:
+        statement = update(Message).filter_by(id=answer_id, status=expected_status)
+        statement = statement.values(revision=Message.revision + 1, **values)
         with self._database.begin() as session:
-            statement = select(Message.id).filter_by(status=MessageStatus.ANSWERING)
-            answer_ids = session.scalars(statement).all()
-        for answer_id in answer_ids:
-            self.update_answer(
-                answer_id, status=MessageStatus.FAILED, failure_reason=failure_reason
-            )
+            rows = session.scalars(statement.returning(Message))
+            updated_answers = [AssistantMessage.model_validate(row) for row in rows]
+        self._publish_messages(updated_answers)
 
     def _publish_messages(self, messages: Sequence[AssistantMessage]) -> None:
         for message in messages:
