@@ -7,7 +7,7 @@ from contextlib import suppress
 from pathlib import Path
 
 from dev.host.sample_projects import create_sample_projects
-from moggy.agents.command_driver import CommandDriver
+from dev.host.scripted_questions import ScriptedDriver
 from moggy.agents.registry import create_drivers
 from moggy.app import create_app
 from moggy.core_services import create_core_services
@@ -50,7 +50,7 @@ def main() -> None:
     agent_command = [sys.executable, str(SCRIPTED_AGENT_PATH), "{prompt_file}"]
     # Only configured agents join the scripted one, so no installed CLI starts by itself.
     configured_drivers = create_drivers(settings)
-    drivers = {"scripted": CommandDriver(agent_command)} | {
+    drivers = {"scripted": ScriptedDriver(agent_command)} | {
         name: configured_drivers[name] for name in settings.agents
     }
     app = create_app(core, drivers, UserEnvironment(environment))
