@@ -5,6 +5,7 @@ import type { KeyValueStore, Services } from '../../src/platform/services';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createPreviewAssistantServices } from './createPreviewAssistantServices';
 import { createPreviewNotificationServices } from './createPreviewNotificationServices';
+import { createPreviewWatchServices } from './createPreviewWatchServices';
 import { PreviewWebViewHost } from './PreviewWebViewHost';
 
 const LOOPBACK_URL = /^(?:http|ws):\/\/(?:127\.0\.0\.1|localhost):(\d+)/;
@@ -32,6 +33,7 @@ export function createPreviewServices(): Services {
     ...createFakeServices(),
     ...createPreviewAssistantServices(),
     ...createPreviewNotificationServices(),
+    ...createPreviewWatchServices(),
     deviceName: 'Browser preview',
     http,
     createSocket: (url, token) => new WebSocket(getProxyPath(url), ['bearer', token]),
