@@ -17,6 +17,8 @@ function routeRequest(request: IncomingMessage): string | undefined {
 
 function attachProxy(server: ViteDevServer | PreviewServer): void {
   const proxy = createProxyServer();
+  // Without a listener, a connection that the host resets would end the server.
+  proxy.on('error', () => {});
   server.middlewares.use((request, response, next) => {
     const target = routeRequest(request);
     if (target === undefined) {
