@@ -6,7 +6,7 @@ export const MAX_DESCRIPTION_LENGTH = 4000;
 
 export type ProposalErrors = { title?: string; description?: string };
 
-function checkLength(text: string, maxLength: number): string | undefined {
+export function checkLength(text: string, maxLength: number): string | undefined {
   const excess = countCharacters(text) - maxLength;
   return excess > 0 ? `This is too long by ${excess}. Shorten it to continue.` : undefined;
 }
