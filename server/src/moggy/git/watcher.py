@@ -74,7 +74,7 @@ class RepositoryWatcher:
             ignore_permission_denied=True,
         )
         for batch_index, changes in enumerate(batches):
-            paths = _select_relevant_paths(repository, {path for _, path in changes})
+            paths = select_relevant_paths(repository, {path for _, path in changes})
             # The first batch also stands for whatever changed before the watches were in place.
             is_first_batch = batch_index == 0
             if (paths or is_first_batch) and not self._stop_event.is_set():
@@ -119,7 +119,7 @@ def _may_add_directories(path: str) -> bool:
     return os.path.isdir(path) or os.path.basename(path) == ".gitignore"
 
 
-def _select_relevant_paths(repository: Repository, paths: Collection[str]) -> set[str]:
+def select_relevant_paths(repository: Repository, paths: Collection[str]) -> set[str]:
     """Drop lock files, objects and ignored files."""
     git_prefixes = (f"{repository.git_directory}/", f"{repository.common_directory}/")
     git_paths = {path for path in paths if path.startswith(git_prefixes)}
