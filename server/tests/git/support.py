@@ -51,7 +51,8 @@ class Desk:
         stream = "reset refs/heads/main\nfrom refs/heads/main^0\n" if has_parent else ""
         for index, (author, message, file_commands) in enumerate(commits):
             stream += (
-                f"commit refs/heads/main\ncommitter {author} <a@example.com> {10**9 + index} +0000\n"
+                "commit refs/heads/main\n"
+                f"committer {author} <a@example.com> {10**9 + index} +0000\n"
                 f"data <<END\n{message}\nEND\n{file_commands}\n"
             )
         self.run_git("fast-import", standard_input=stream.encode())

@@ -58,9 +58,13 @@ def test_diff_stays_right_after_the_next_card_and_pruning(desk, host, api, run_c
     run_card("echo second > src/a.txt; git rm -rf docs; git add -A; git commit -m Replace")
     desk.run_git("gc", "--prune=now")
 
-    diff = api.read("diff", runId=run["runId"], path="src/a.txt")
+    diff = api.read("diff", snapshotId=run["snapshotId"], path="src/a.txt")
     context = api.read(
-        "diff/context", runId=run["runId"], path="src/a.txt", revision=diff["revision"], lineCount=1
+        "diff/context",
+        snapshotId=run["snapshotId"],
+        path="src/a.txt",
+        revision=diff["revision"],
+        lineCount=1,
     )
 
     assert diff["hunks"] == ["@@ -38,3 +38,4 @@ line 37\n line 38\n line 39\n line 40\n+first"]
@@ -98,7 +102,7 @@ def test_subdirectory_project_lists_only_its_own_files(desk, host, run_card):
 
     [run] = list_runs(host, card)
     assert list_changed_paths(run) == ["new"]
-    diff = GitApi(host, project_id).read("diff", runId=run["runId"], path="new")
+    diff = GitApi(host, project_id).read("diff", snapshotId=run["snapshotId"], path="new")
     assert diff["oldPath"] == "old"
 
 
@@ -122,8 +126,8 @@ def test_project_without_a_repository_has_no_runs(host, run_card):
     assert list_runs(host, run_card("echo 1 > a.txt")) == []
 
 
-def test_unknown_run_has_a_clear_error(api):
-    assert get_error(api.get("diff", runId="missing", path="a")) == (404, "snapshot_not_found")
+def test_unknown_snapshot_has_a_clear_error(api):
+    assert get_error(api.get("diff", snapshotId="missing", path="a")) == (404, "snapshot_not_found")
 
 
 @pytest.mark.usefixtures("desk")
@@ -133,4 +137,4 @@ def test_objects_of_a_deleted_card_are_removed_at_the_next_run(host, run_card, s
 
     [run] = list_runs(host, run_card("true"))
 
-    assert os.listdir(settings.data_directory / "snapshots") == [run["runId"]]
+    assert os.listdir(settings.data_directory / "snapshots") == [run["snapshotId"]]

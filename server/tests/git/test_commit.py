@@ -81,7 +81,7 @@ def test_unstaged_edit_does_not_invalidate_the_staged_set(desk, api):
 
 def test_hooks_run_with_the_users_variables_and_globs(desk, api):
     script = 'echo "$LANG ${LC_ALL-unset} $(git diff --cached --name-only -- "*.py")" >> "$1"'
-    desk.install_hook("prepare-commit-msg", f'echo >> "$1"; {script}')
+    desk.install_hook("prepare-commit-msg", script)
 
     api.write("commit", message="Add")
 

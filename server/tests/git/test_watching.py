@@ -3,8 +3,9 @@ from contextlib import contextmanager
 
 import pytest
 
-from moggy.git import watcher
+from moggy.git import watched_paths, watcher
 from moggy.git.repository import open_repository
+from moggy.user_environment import UserEnvironment
 from tests.support.host import receive_frame
 from tests.support.polling import wait_until
 
@@ -57,16 +58,25 @@ def test_name_that_is_not_utf8_does_not_end_the_reports(desk, host, project_id, 
 
 
 def test_ignored_directories_are_not_watched(desk, repository):
-    directories = watcher.list_watched_directories(repository)
+    directories = watched_paths.list_watched_directories(repository)
 
     relative_paths = {os.path.relpath(directory, desk.directory) for directory in directories}
     assert {path for path in relative_paths if not path.startswith(".git")} == {".", "src", "logs"}
 
 
 def test_ignored_files_and_lock_files_are_not_reported(desk, repository):
-    names = ["dev.log", "node_modules", ".git/index.lock", ".git/index", "src/a.txt"]
+    names = [
+        "dev.log",
+        "node_modules",
+        ".git/index.lock",
+        ".git/lfs/tmp/1",
+        ".git/index",
+        "src/a.txt",
+    ]
 
-    paths = watcher.select_relevant_paths(repository, [f"{desk.directory}/{n}" for n in names])
+    paths = watched_paths.select_relevant_paths(
+        repository, [f"{desk.directory}/{n}" for n in names]
+    )
 
     assert paths == {f"{desk.directory}/.git/index", f"{desk.directory}/src/a.txt"}
 
@@ -88,3 +98,22 @@ def test_unknown_project_is_refused(host):
         socket.send_json({"type": "git.watch", "projectId": "missing"})
 
         assert receive_frame(socket, "error")["code"] == "project_not_found"
+
+
+def test_new_directory_is_watched(desk, repository):
+    file_path = desk.directory / "created" / "deep" / "a.txt"
+    reported_contents = []
+    repository_watcher = watcher.RepositoryWatcher(
+        desk.directory,
+        UserEnvironment(desk.environment),
+        lambda: reported_contents.append(file_path.exists() and file_path.read_text()),
+    )
+    repository_watcher.start()
+    wait_until(lambda: reported_contents)
+
+    for content in "1234":
+        desk.write_files({file_path: content})
+        wait_until(lambda content=content: content in reported_contents)
+
+    repository_watcher.stop()
+    assert reported_contents[-1] == "4"

@@ -9,7 +9,7 @@ from moggy.git.schemas import GitBranch, GitOperation
 from moggy.paths import encode_path
 
 # A rebase comes first, because it also writes the other markers while it applies a commit.
-_OPERATION_MARKERS = {
+OPERATION_MARKERS = {
     "rebase-merge": GitOperation.REBASE,
     "rebase-apply": GitOperation.REBASE,
     "MERGE_HEAD": GitOperation.MERGE,
@@ -36,7 +36,7 @@ def create_branch(repository: Repository, status_headers: Mapping[str, str]) -> 
 
 
 def find_operation(repository: Repository) -> GitOperation | None:
-    for marker_name, operation in _OPERATION_MARKERS.items():
+    for marker_name, operation in OPERATION_MARKERS.items():
         if os.path.exists(f"{repository.git_directory}/{marker_name}"):
             return operation
     return None

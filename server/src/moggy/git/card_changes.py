@@ -1,4 +1,4 @@
-"""The files that changed while each of a card's runs had its turn."""
+"""The files that changed during each attempt of a card."""
 
 import logging
 import shutil
@@ -6,14 +6,14 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 from sqlalchemy.orm import Session
 
 from moggy.agents.models import Run
 from moggy.cards.models import Card
 from moggy.cards.queries import get_card
 from moggy.cards.service import CardService
-from moggy.database import Database
+from moggy.database import Database, generate_id
 from moggy.errors import MoggyError, NotFoundError, TooLargeError
 from moggy.events.hub import EventHub
 from moggy.git.changed_files import Comparison, compare_trees
@@ -32,6 +32,8 @@ from moggy.user_environment import UserEnvironment
 
 logger = logging.getLogger(__name__)
 
+_IS_RUNNING = RunSnapshot.state == SnapshotState.RUNNING
+
 
 class CardChangeService:
     def __init__(
@@ -46,39 +48,53 @@ class CardChangeService:
         self._cards = cards
         self._event_hub = event_hub
         self._user_environment = user_environment
-        # Has one git object directory for each run, named by the run's id.
+        # Has one git object directory for each snapshot, named by the snapshot's id.
         self._snapshots_directory = snapshots_directory
 
     def record_start(self, run: Run) -> None:
+        """Take the first tree of the run's current attempt, unless that has been done."""
+        # A turn that the user starts after the card is done is not the card's work.
+        if not (run.holds_slot and run.controls_card):
+            return
+        with self._database.begin() as session:
+            is_covering = or_(_IS_RUNNING, RunSnapshot.attempt_number == run.attempt_number)
+            if session.scalar(
+                select(RunSnapshot.id).where(RunSnapshot.run_id == run.id, is_covering)
+            ):
+                return
         self.delete_unused_objects()
-        snapshot = RunSnapshot(run_id=run.id, state=SnapshotState.RUNNING)
+        snapshot = RunSnapshot(
+            id=generate_id(),
+            run_id=run.id,
+            attempt_number=run.attempt_number,
+            state=SnapshotState.RUNNING,
+        )
         with self._record_failure(snapshot):
             try:
                 repository = self._open_repository(run)
             except NotARepositoryError:
                 return
-            snapshot.start_tree_id = write_snapshot(repository, self._snapshots_directory / run.id)
+            snapshot.start_tree_id = write_snapshot(repository, self._get_directory(snapshot))
         with self._database.begin() as session:
-            # After a crash, a run that never started is launched a second time.
-            session.merge(snapshot)
+            session.add(snapshot)
 
     def record_end(self, run: Run) -> None:
-        """Record the run's first turn. Other cards may have run before the user starts another."""
         with self._database.begin() as session:
-            snapshot = session.get(RunSnapshot, run.id)
-        if snapshot is None or snapshot.state is not SnapshotState.RUNNING:
+            snapshot = session.scalar(
+                select(RunSnapshot).where(RunSnapshot.run_id == run.id, _IS_RUNNING)
+            )
+        if snapshot is None or snapshot.start_tree_id is None:
             return
-        assert snapshot.start_tree_id is not None
         with self._record_failure(snapshot):
             repository = self._open_repository(run)
-            directory = self._snapshots_directory / run.id
+            directory = self._get_directory(snapshot)
             end_tree_id = write_snapshot(repository, directory)
             files = store_difference(repository, directory, snapshot.start_tree_id, end_tree_id)
             snapshot.end_tree_id = end_tree_id
             snapshot.files = [file.model_dump(mode="json") for file in files]
             snapshot.state = SnapshotState.RECORDED
         with self._database.begin() as session:
-            session.merge(snapshot)
+            session.add(snapshot)
             self._update_counts(session, get_card(session, run.card_id))
         self._event_hub.publish(CardChangesRecordedFrame(card_id=run.card_id))
 
@@ -86,25 +102,32 @@ class CardChangeService:
         with self._database.begin() as session:
             return CardChanges(runs=_list_run_changes(session, get_card(session, card_id)))
 
-    def open_comparison(self, project_id: str, run_id: str) -> tuple[Repository, Comparison]:
+    def open_comparison(self, project_id: str, snapshot_id: str) -> tuple[Repository, Comparison]:
         with self._database.begin() as session:
-            run, snapshot = session.get(Run, run_id), session.get(RunSnapshot, run_id)
-        is_in_project = run is not None and run.card.project_id == project_id
-        if not (
-            run and is_in_project and snapshot and snapshot.start_tree_id and snapshot.end_tree_id
-        ):
-            raise NotFoundError("snapshot_not_found", f"The run {run_id!r} has no snapshot.")
-        directory = self._snapshots_directory / run.id
-        comparison = compare_trees(snapshot.start_tree_id, snapshot.end_tree_id)
-        return use_object_directory(self._open_repository(run), directory), comparison
+            row = session.execute(
+                select(RunSnapshot, Run)
+                .join_from(RunSnapshot, Run)
+                .join(Run.card)
+                .where(RunSnapshot.id == snapshot_id, Card.project_id == project_id)
+                .where(RunSnapshot.state == SnapshotState.RECORDED)
+            ).one_or_none()
+        if row is None:
+            message = f"The project has no recorded snapshot with the id {snapshot_id!r}."
+            raise NotFoundError("snapshot_not_found", message)
+        snapshot, run = row
+        repository = use_object_directory(self._open_repository(run), self._get_directory(snapshot))
+        return repository, compare_trees(str(snapshot.start_tree_id), str(snapshot.end_tree_id))
 
     def delete_unused_objects(self) -> None:
-        """Delete the objects of runs that were deleted with their card or project."""
+        """Delete the objects of snapshots that were deleted with their card or project."""
         with self._database.begin() as session:
-            run_ids = set(session.scalars(select(RunSnapshot.run_id)))
+            snapshot_ids = set(session.scalars(select(RunSnapshot.id)))
         for directory in self._snapshots_directory.glob("*"):
-            if directory.name not in run_ids:
+            if directory.name not in snapshot_ids:
                 shutil.rmtree(directory, ignore_errors=True)
+
+    def _get_directory(self, snapshot: RunSnapshot) -> Path:
+        return self._snapshots_directory / snapshot.id
 
     def _open_repository(self, run: Run) -> Repository:
         return open_repository(Path(run.working_directory), self._user_environment.variables)
@@ -117,7 +140,7 @@ class CardChangeService:
             logger.warning("No snapshot for run_id=%s: %s", snapshot.run_id, error)
             is_too_large = isinstance(error, TooLargeError | GitTimeoutError)
             snapshot.state = SnapshotState.TOO_LARGE if is_too_large else SnapshotState.FAILED
-            shutil.rmtree(self._snapshots_directory / snapshot.run_id, ignore_errors=True)
+            shutil.rmtree(self._get_directory(snapshot), ignore_errors=True)
 
     def _update_counts(self, session: Session, card: Card) -> None:
         runs = [
@@ -135,18 +158,18 @@ class CardChangeService:
 
 
 def _list_run_changes(session: Session, card: Card) -> list[RunChanges]:
-    rows = session.execute(
-        select(RunSnapshot, Run.attempt_number)
+    snapshots = session.scalars(
+        select(RunSnapshot)
         .join(Run)
         .where(Run.card_id == card.id)
-        .order_by(Run.attempt_number)
+        .order_by(RunSnapshot.attempt_number)
     )
     return [
         RunChanges(
-            run_id=snapshot.run_id,
-            attempt_number=attempt_number,
+            snapshot_id=snapshot.id,
+            attempt_number=snapshot.attempt_number,
             state=snapshot.state,
             files=[ChangedFile.model_validate(file) for file in snapshot.files],
         )
-        for snapshot, attempt_number in rows
+        for snapshot in snapshots
     ]

@@ -63,13 +63,15 @@ async def get_diff_target(
     path: ClientPath,
     staged: bool = False,
     commit: CommitHash | None = None,
-    run_id: Annotated[StorableText | None, Query(alias="runId")] = None,
+    snapshot_id: Annotated[StorableText | None, Query(alias="snapshotId")] = None,
 ) -> DiffTarget:
-    if sum((staged, commit is not None, run_id is not None)) > 1:
-        raise InvalidInputError("invalid_request", "Pass only one of staged, commit and runId.")
-    if run_id is not None:
+    if sum((staged, commit is not None, snapshot_id is not None)) > 1:
+        raise InvalidInputError(
+            "invalid_request", "Pass only one of staged, commit and snapshotId."
+        )
+    if snapshot_id is not None:
         card_changes: CardChangeService = connection.app.state.card_changes
-        source = await asyncio.to_thread(card_changes.open_comparison, project_id, run_id)
+        source = await asyncio.to_thread(card_changes.open_comparison, project_id, snapshot_id)
         return DiffTarget(*source, path)
     repository = await get_repository(connection, project_id)
     if commit is not None:

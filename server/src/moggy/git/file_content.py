@@ -1,5 +1,7 @@
 """The content on either side of a change."""
 
+import os
+import stat
 from pathlib import Path
 from typing import Literal
 
@@ -24,10 +26,10 @@ def read_byte_count(
 ) -> int | None:
     """Return None if the file does not exist on `side`."""
     location = _locate_content(repository, comparison, change, side)
-    if not isinstance(location, Path):
-        return (
-            None if location is None else int(repository.git.read_line("cat-file", "-s", location))
-        )
+    if location is None:
+        return None
+    if isinstance(location, str):
+        return int(repository.git.read_line("cat-file", "-s", location))
     try:
         return location.stat().st_size
     except OSError as error:
@@ -46,6 +48,20 @@ def read_content(
     if isinstance(location, Path):
         return location.read_bytes()
     return repository.git.run("cat-file", "blob", location, max_output_bytes=MAX_FILE_BYTES).stdout
+
+
+def get_large_file_signature(repository: Repository, path: str) -> tuple[int, int] | None:
+    """Return the size and mtime of a working file that is too large to give to `git diff`.
+
+    git would read all of it to compute its blob id, however large it is.
+    """
+    try:
+        file_status = os.lstat(os.path.join(repository.root_directory, path))
+    except OSError:
+        return None
+    if stat.S_ISREG(file_status.st_mode) and file_status.st_size > MAX_FILE_BYTES:
+        return file_status.st_size, file_status.st_mtime_ns
+    return None
 
 
 def _locate_content(

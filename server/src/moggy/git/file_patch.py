@@ -1,13 +1,10 @@
 """Reads one file's patch from git."""
 
 import hashlib
-import os
-import stat
 from dataclasses import dataclass, replace
 
 from moggy.git.changed_files import (
     ABSENT_MODE,
-    MAX_FILE_BYTES,
     SUBMODULE_MODE,
     UNSTAGED,
     Comparison,
@@ -16,6 +13,7 @@ from moggy.git.changed_files import (
     read_summary,
     run_diff,
 )
+from moggy.git.file_content import get_large_file_signature
 from moggy.git.index import TEMPORARY_INDEX_CONFIG, read_entries, use_empty_index
 from moggy.git.patch import MAX_PATCH_BYTES, PatchSection, split_patch, truncate_patch
 from moggy.git.porcelain import split_records
@@ -81,7 +79,7 @@ def read_file_patch(repository: Repository, comparison: Comparison, path: str) -
 def _run_patch_command(
     repository: Repository, comparison: Comparison, path: str, *other_paths: str
 ) -> FilePatch | None:
-    signature = _get_large_file_signature(repository, path) if comparison is UNSTAGED else None
+    signature = get_large_file_signature(repository, path) if comparison is UNSTAGED else None
     format_options = ("--raw",) if signature else ("--raw", *_PATCH_OPTIONS)
     output = run_diff(repository, comparison, format_options, (path, *other_paths), MAX_PATCH_BYTES)
     raw_output, separator, patch = output.stdout.partition(b"\0\0")
@@ -107,17 +105,6 @@ def _run_patch_command(
 
 def _count_sections(change: RawChange) -> int:
     return {"T": 2, "U": 0}.get(change.code, 1)
-
-
-def _get_large_file_signature(repository: Repository, path: str) -> tuple[int, int] | None:
-    """git would read all of a working file to compute its blob id, however large it is."""
-    try:
-        file_status = os.lstat(os.path.join(repository.root_directory, path))
-    except OSError:
-        return None
-    if stat.S_ISREG(file_status.st_mode) and file_status.st_size > MAX_FILE_BYTES:
-        return file_status.st_size, file_status.st_mtime_ns
-    return None
 
 
 def _read_rename_patch(

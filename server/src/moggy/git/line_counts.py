@@ -6,8 +6,9 @@ from collections.abc import Iterator
 from contextlib import suppress
 from itertools import chain, islice
 
-from moggy.git.changed_files import STAGED, UNSTAGED, Comparison, read_summary
+from moggy.git.changed_files import STAGED, UNSTAGED, DiffSummary, read_summary
 from moggy.git.errors import GitTimeoutError
+from moggy.git.file_content import get_large_file_signature
 from moggy.git.porcelain import split_records
 from moggy.git.repository import Repository
 from moggy.git.schemas import MAX_ENTRY_COUNT, GitLineCount, GitLineCountList
@@ -20,25 +21,39 @@ _BINARY_PROBE_BYTES = 8000
 
 
 def read_line_counts(repository: Repository) -> GitLineCountList:
-    """Binary files, and untracked files beyond the size limits, have no entry."""
+    """Conflicted files, binary files and files beyond the size limits have no entry."""
     entries = chain(
-        _count_tracked_lines(repository, STAGED, "."),
-        _count_tracked_lines(repository, UNSTAGED, repository.project_pathspec),
+        _create_entries(
+            repository, read_summary(repository, STAGED, "--raw", "--numstat"), staged=True
+        ),
+        _create_entries(repository, _read_unstaged_summary(repository), staged=False),
         _count_untracked_lines(repository),
     )
     return GitLineCountList(entries=list(islice(entries, MAX_ENTRY_COUNT)))
 
 
-def _count_tracked_lines(
-    repository: Repository, comparison: Comparison, pathspec: str
+def _read_unstaged_summary(repository: Repository) -> DiffSummary:
+    changes = read_summary(
+        repository, UNSTAGED, "--raw", paths=[repository.project_pathspec]
+    ).changes
+    pathspecs = [f":(literal){repository.project_pathspec}"] + [
+        f":(literal,exclude){change.path}"
+        for change in changes
+        if get_large_file_signature(repository, change.path)
+    ]
+    repository = repository.override_variables(GIT_LITERAL_PATHSPECS=None)
+    return read_summary(repository, UNSTAGED, "--raw", "--numstat", paths=pathspecs)
+
+
+def _create_entries(
+    repository: Repository, summary: DiffSummary, staged: bool
 ) -> Iterator[GitLineCount]:
-    summary = read_summary(repository, comparison, "--raw", "--numstat", paths=[pathspec])
     conflicted_paths = {change.path for change in summary.changes if change.code == "U"}
     for path, (added_line_count, deleted_line_count) in summary.line_counts.items():
         if path not in conflicted_paths:
             yield GitLineCount(
                 path=repository.get_client_path(path),
-                staged=comparison is STAGED,
+                staged=staged,
                 added_line_count=added_line_count,
                 deleted_line_count=deleted_line_count,
             )

@@ -8,11 +8,14 @@ from moggy.git.schemas import SnapshotState
 
 
 class RunSnapshot(Base):
-    """The project's trees at the start and at the end of a run."""
+    """The project's trees at the start and at the end of one attempt of a run."""
 
     __tablename__ = "run_snapshots"
 
-    run_id: Mapped[str] = mapped_column(ForeignKey("runs.id", ondelete="CASCADE"), primary_key=True)
+    id: Mapped[str] = mapped_column(primary_key=True)
+    run_id: Mapped[str] = mapped_column(ForeignKey("runs.id", ondelete="CASCADE"), index=True)
+    # A run makes another attempt when the user answers its blocked agent in the terminal.
+    attempt_number: Mapped[int]
     state: Mapped[SnapshotState]
     start_tree_id: Mapped[str | None]
     end_tree_id: Mapped[str | None]

@@ -4,6 +4,7 @@ import os
 import selectors
 import signal
 import subprocess
+import threading
 import time
 from contextlib import suppress
 from dataclasses import dataclass
@@ -25,9 +26,15 @@ class ProcessOutput:
 
 
 def read_process_output(
-    process: subprocess.Popen[bytes], max_output_bytes: int, timeout_seconds: float
+    process: subprocess.Popen[bytes],
+    max_output_bytes: int,
+    timeout_seconds: float,
+    cancellation: threading.Event | None = None,
 ) -> ProcessOutput:
-    """Wait for `process`, a process group leader. Raises `TimeoutError` after terminating it."""
+    """Wait for `process`, which must lead its process group.
+
+    On a timeout or a cancellation, terminates the group and raises `TimeoutError`.
+    """
     assert process.stdout is not None
     assert process.stderr is not None
     deadline = time.monotonic() + timeout_seconds
@@ -36,7 +43,7 @@ def read_process_output(
         selector.register(process.stdout, selectors.EVENT_READ, stdout)
         selector.register(process.stderr, selectors.EVENT_READ, stderr)
         while selector.get_map() and len(stdout) <= max_output_bytes:
-            if time.monotonic() > deadline:
+            if time.monotonic() > deadline or (cancellation and cancellation.is_set()):
                 _terminate_process_group(process)
                 raise TimeoutError
             has_exited = process.poll() is not None

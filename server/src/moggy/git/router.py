@@ -57,8 +57,11 @@ async def _run_git_services(app: FastAPI) -> AsyncIterator[None]:
         state.settings.data_directory / "snapshots",
     )
     state.card_changes.delete_unused_objects()
-    state.dispatcher.lifecycle.launch_listeners.append(state.card_changes.record_start)
-    state.dispatcher.lifecycle.turn_end_listeners.append(state.card_changes.record_end)
+    lifecycle = state.dispatcher.lifecycle
+    lifecycle.launch_listeners.append(state.card_changes.record_start)
+    # A blocked run that the user resumes in its terminal is not launched again.
+    lifecycle.status_listeners.append(state.card_changes.record_start)
+    lifecycle.turn_end_listeners.append(state.card_changes.record_end)
     yield
     await state.git_watching.close()
 
@@ -89,7 +92,7 @@ async def get_git_line_counts(repository: RepositoryDependency) -> GitLineCountL
 
 @router.get("/git/diff")
 async def get_git_diff(target: DiffTargetDependency) -> FileDiff:
-    """One file's unstaged changes, or its changes in the index, a commit or a run."""
+    """One file's unstaged changes, or its changes in the index, a commit or a snapshot."""
     return await target.read(diff.read_diff)
 
 

@@ -2,6 +2,7 @@
 
 import os
 import tempfile
+import threading
 from collections.abc import Collection, Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass, field, replace
@@ -63,6 +64,7 @@ class GitRunner:
         allowed_exit_statuses: Collection[int] = (0,),
         max_output_bytes: int = DEFAULT_MAX_OUTPUT_BYTES,
         timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS,
+        cancellation: threading.Event | None = None,
     ) -> ProcessOutput:
         """Run `git -c CONFIG... ARGUMENTS...`. A client's text must follow `--` or `--option=`."""
         config_options = [option for setting in config for option in ("-c", setting)]
@@ -70,7 +72,9 @@ class GitRunner:
             # The handle terminates the process when it is garbage-collected.
             handle = self._start_process(["git", *config_options, *arguments], input_file)
             try:
-                output = read_process_output(handle.proc, max_output_bytes, timeout_seconds)
+                output = read_process_output(
+                    handle.proc, max_output_bytes, timeout_seconds, cancellation
+                )
             except TimeoutError as error:
                 raise GitTimeoutError(arguments[0], timeout_seconds) from error
         if output.is_truncated or output.exit_status in allowed_exit_statuses:

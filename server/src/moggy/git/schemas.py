@@ -208,14 +208,14 @@ class SnapshotState(StrEnum):
 
 
 class RunChanges(ApiModel):
-    run_id: str
+    snapshot_id: str
     attempt_number: int
     state: SnapshotState
     files: list[ChangedFile]
 
 
 class CardChanges(ApiModel):
-    # Oldest first. A run outside a git repository has no element.
+    # One for each attempt, oldest first. An attempt outside a git repository has none.
     runs: list[RunChanges]
 
 
