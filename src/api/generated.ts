@@ -145,7 +145,7 @@ const injectedRtkApi = api.injectEndpoints({
           path: queryArg.path,
           staged: queryArg.staged,
           commit: queryArg.commit,
-          runId: queryArg.runId,
+          snapshotId: queryArg.snapshotId,
         },
       }),
     }),
@@ -160,7 +160,7 @@ const injectedRtkApi = api.injectEndpoints({
           path: queryArg.path,
           staged: queryArg.staged,
           commit: queryArg.commit,
-          runId: queryArg.runId,
+          snapshotId: queryArg.snapshotId,
         },
       }),
     }),
@@ -174,7 +174,7 @@ const injectedRtkApi = api.injectEndpoints({
           path: queryArg.path,
           staged: queryArg.staged,
           commit: queryArg.commit,
-          runId: queryArg.runId,
+          snapshotId: queryArg.snapshotId,
         },
       }),
     }),
@@ -508,7 +508,7 @@ export type GetGitDiffApiArg = {
   path: string;
   staged?: boolean;
   commit?: string | null;
-  runId?: string | null;
+  snapshotId?: string | null;
 };
 export type GetGitDiffContextApiResponse = /** status 200 Successful Response */ DiffContext;
 export type GetGitDiffContextApiArg = {
@@ -519,7 +519,7 @@ export type GetGitDiffContextApiArg = {
   path: string;
   staged?: boolean;
   commit?: string | null;
-  runId?: string | null;
+  snapshotId?: string | null;
 };
 export type GetGitDiffImageApiResponse = /** status 200 Successful Response */ DiffImage;
 export type GetGitDiffImageApiArg = {
@@ -529,7 +529,7 @@ export type GetGitDiffImageApiArg = {
   path: string;
   staged?: boolean;
   commit?: string | null;
-  runId?: string | null;
+  snapshotId?: string | null;
 };
 export type StageFilesApiResponse = /** status 200 Successful Response */ GitStatus;
 export type StageFilesApiArg = {
@@ -924,7 +924,7 @@ export type CommitAttempt = {
 };
 export type SnapshotState = 'running' | 'recorded' | 'too_large' | 'failed';
 export type RunChanges = {
-  runId: string;
+  snapshotId: string;
   attemptNumber: number;
   state: SnapshotState;
   files: ChangedFile[];
