@@ -106,6 +106,18 @@ test('answers from the demo in demo mode', async () => {
   expect(result.projects).toHaveLength(3);
 });
 
+test('follows a demo answer to its end', async () => {
+  const { sessionManager, settle, sendRequest } = await startWatchTest();
+  await settle(sessionManager.load().then(() => sessionManager.enterDemo()));
+  const { result: firstAnswer } = await sendRequest(exchanges.question.request);
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  const { result } = await sendRequest({ getAnswer: { answerId: firstAnswer.id } });
+
+  expect(result.isComplete).toBe(true);
+  expect(result.text).toContain('PAYMENTS_TEST_KEY');
+});
+
 test('fits the largest card list in one message, and marks what is left out', async () => {
   const { host, sendRequest } = await startWatchTest();
   const id = 'f'.repeat(32);
