@@ -34,9 +34,9 @@ export type DiffViewProps = {
   /** Side-by-side lines always wrap. */
   isSideBySide?: boolean;
   isWrapped?: boolean;
-  /** The number of lines on the new side. */
-  lineCount?: number;
-  /** Returns lines of the new side. Without it, the context cannot be expanded. */
+  /** Without it, no context can be expanded after the last hunk. */
+  oldLineCount?: number;
+  /** Returns lines of the old side. Without it, the context cannot be expanded. */
   loadLines?: LineLoader;
   renderHunkAction?(hunkIndex: number): ReactNode;
   onQuote?(excerpt: Excerpt): void;
@@ -52,7 +52,7 @@ export function DiffView({
   hunks: patches,
   isSideBySide = false,
   isWrapped = true,
-  lineCount,
+  oldLineCount,
   loadLines,
   renderHunkAction,
   onQuote,
@@ -67,13 +67,13 @@ export function DiffView({
   const hunks = useMemo(() => patches.map(parseHunk), [patches]);
   const { expandedLines, expandRange } = useExpandedLines(patches, loadLines);
   const rows = useMemo(
-    () => buildRows(hunks, { isSideBySide, expandedLines, lineCount }),
-    [hunks, isSideBySide, expandedLines, lineCount],
+    () => buildRows(hunks, { isSideBySide, expandedLines, oldLineCount }),
+    [hunks, isSideBySide, expandedLines, oldLineCount],
   );
   const { selectedRange, toggleRow, clearSelection } = useRowSelection(rows);
 
   const lastHunk = hunks.at(-1);
-  const maxLineNumber = Math.max(lineCount ?? 0, lastHunk?.oldEnd ?? 0, lastHunk?.newEnd ?? 0);
+  const maxLineNumber = Math.max(oldLineCount ?? 0, lastHunk?.oldEnd ?? 0, lastHunk?.newEnd ?? 0);
   const digitCount = String(maxLineNumber).length;
   const maxLineLength = hunks.reduce((length, hunk) => Math.max(length, hunk.maxLineLength), 0);
   const columnCount = Math.min(maxLineLength, MAX_UNWRAPPED_LENGTH) + GUTTER_LENGTH;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { useBackButton } from '../../hooks/useBackButton';
@@ -24,7 +25,7 @@ export function SelectionBar({ excerpt, bottom, onQuote, onClose }: SelectionBar
   const styles = useStyles();
   const { clipboard } = useServices();
   const { showToast } = useOverlays();
-  useBackButton(onClose);
+  useBackButton(onClose, useIsFocused());
 
   function copyLines() {
     clipboard.writeText(excerpt.text);

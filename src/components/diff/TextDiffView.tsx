@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { createHunks, splitLines } from './createHunks';
 import { DiffView, type DiffViewProps } from './DiffView';
 
-type TextDiffViewProps = Omit<DiffViewProps, 'hunks' | 'lineCount' | 'loadLines'> & {
+type TextDiffViewProps = Omit<DiffViewProps, 'hunks' | 'oldLineCount' | 'loadLines'> & {
   oldText: string;
   newText: string;
 };
@@ -11,13 +11,13 @@ type TextDiffViewProps = Omit<DiffViewProps, 'hunks' | 'lineCount' | 'loadLines'
 /** The diff of two texts that the app already holds. */
 export function TextDiffView({ oldText, newText, ...props }: TextDiffViewProps) {
   const hunks = useMemo(() => createHunks(oldText, newText), [oldText, newText]);
-  const newLines = useMemo(() => splitLines(newText), [newText]);
+  const oldLines = useMemo(() => splitLines(oldText), [oldText]);
   return (
     <DiffView
       {...props}
       hunks={hunks}
-      lineCount={newLines.length}
-      loadLines={async ({ start, end }) => newLines.slice(start - 1, end - 1)}
+      oldLineCount={oldLines.length}
+      loadLines={async ({ start, end }) => oldLines.slice(start - 1, end - 1)}
     />
   );
 }

@@ -55,33 +55,33 @@ test('side by side, a deleted line shares its row with its replacement', () => {
 });
 
 test('gaps cover the lines before, between and after the hunks', () => {
-  const rows = build([REPLACEMENT, '@@ -30 +31 @@\n-a\n+b\n'], { lineCount: 40 });
+  const rows = build([REPLACEMENT, '@@ -30 +31 @@\n-a\n+b\n'], { oldLineCount: 40 });
 
   expect(listGaps(rows)).toEqual([
     [1, 10],
-    [14, 31],
-    [32, 41],
+    [13, 30],
+    [31, 41],
   ]);
 });
 
 test('a deleted file has no gap', () => {
-  const rows = build(['@@ -1,2 +0,0 @@\n-a\n-b\n'], { lineCount: 0 });
+  const rows = build(['@@ -1,2 +0,0 @@\n-a\n-b\n'], { oldLineCount: 2 });
 
   expect(listGaps(rows)).toEqual([]);
 });
 
 test('lines expanded at both edges of a gap leave its middle hidden', () => {
   const expandedLines = new Map([
-    [14, 'top'],
+    [13, 'top'],
     [20, 'bottom'],
   ]);
 
-  const rows = build([REPLACEMENT], { lineCount: 20, expandedLines });
+  const rows = build([REPLACEMENT], { oldLineCount: 20, expandedLines });
 
-  expect(listGaps(rows).at(-1)).toEqual([15, 20]);
+  expect(listGaps(rows).at(-1)).toEqual([14, 20]);
   expect(listLines(rows).slice(-2)).toEqual([
     [13, 14, 'top'],
-    [19, 20, 'bottom'],
+    [20, 21, 'bottom'],
   ]);
 });
 

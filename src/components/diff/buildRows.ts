@@ -1,6 +1,6 @@
 import { type DiffLine, type Hunk, isChangeBlock } from './parseHunk';
 
-/** Line numbers of the new side. `end` is excluded. */
+/** Line numbers of the old side. `end` is excluded. */
 export type LineRange = { start: number; end: number };
 
 export type GapRow = LineRange & { type: 'gap'; isAtStart: boolean; isAtEnd: boolean };
@@ -11,15 +11,15 @@ export type DiffRow = GapRow | HunkRow | LineRow | PairRow;
 
 export type RowOptions = {
   isSideBySide: boolean;
-  /** The unchanged lines outside the hunks that the user has expanded, by new line number. */
+  /** The unchanged lines outside the hunks that the user has expanded, by old line number. */
   expandedLines: ReadonlyMap<number, string>;
-  /** The length of the new side. Without it, no gap follows the last hunk. */
-  lineCount?: number;
+  /** Without it, no gap follows the last hunk. */
+  oldLineCount?: number;
 };
 
 /** Flattens `hunks` and the gaps between them into the rows of one list. */
 export function buildRows(hunks: Hunk[], options: RowOptions): DiffRow[] {
-  const { isSideBySide, expandedLines, lineCount = 0 } = options;
+  const { isSideBySide, expandedLines, oldLineCount = 0 } = options;
   const rows: DiffRow[] = [];
 
   function addContextLine(line: DiffLine) {
@@ -47,38 +47,38 @@ export function buildRows(hunks: Hunk[], options: RowOptions): DiffRow[] {
   }
 
   /** A gap expands from its edges, so at most one hidden range remains, in its middle. */
-  function addGap({ start, end }: LineRange, oldNumberOffset: number) {
-    let newNumber = start;
-    while (newNumber < end) {
-      const text = expandedLines.get(newNumber);
+  function addGap({ start, end }: LineRange, newNumberOffset: number) {
+    let oldNumber = start;
+    while (oldNumber < end) {
+      const text = expandedLines.get(oldNumber);
       if (text === undefined) {
         let hiddenEnd = end;
         while (expandedLines.has(hiddenEnd - 1)) {
           hiddenEnd--;
         }
-        const edges = { isAtStart: newNumber === 1, isAtEnd: hiddenEnd === lineCount + 1 };
-        rows.push({ type: 'gap', start: newNumber, end: hiddenEnd, ...edges });
-        newNumber = hiddenEnd;
+        const edges = { isAtStart: oldNumber === 1, isAtEnd: hiddenEnd === oldLineCount + 1 };
+        rows.push({ type: 'gap', start: oldNumber, end: hiddenEnd, ...edges });
+        oldNumber = hiddenEnd;
       } else {
         addContextLine({
           kind: 'context',
           text,
-          newNumber,
-          oldNumber: newNumber + oldNumberOffset,
+          oldNumber,
+          newNumber: oldNumber + newNumberOffset,
         });
-        newNumber++;
+        oldNumber++;
       }
     }
   }
 
   hunks.forEach((hunk, hunkIndex) => {
-    const start = hunks[hunkIndex - 1]?.newEnd ?? 1;
-    addGap({ start, end: hunk.newStart }, hunk.oldStart - hunk.newStart);
+    const start = hunks[hunkIndex - 1]?.oldEnd ?? 1;
+    addGap({ start, end: hunk.oldStart }, hunk.newStart - hunk.oldStart);
     addHunk(hunk, hunkIndex);
   });
   const lastHunk = hunks.at(-1);
   if (lastHunk) {
-    addGap({ start: lastHunk.newEnd, end: lineCount + 1 }, lastHunk.oldEnd - lastHunk.newEnd);
+    addGap({ start: lastHunk.oldEnd, end: oldLineCount + 1 }, lastHunk.newEnd - lastHunk.oldEnd);
   }
   return rows;
 }
@@ -93,8 +93,11 @@ export function getRowLines(row: DiffRow): DiffLine[] {
 
 /** Keys follow the new side, which staging a hunk leaves alone, so the list keeps its position. */
 export function getRowKey(row: DiffRow): string {
-  if (row.type === 'gap' || row.type === 'hunk') {
-    return `${row.type}:${row.type === 'gap' ? row.start : row.hunk.newStart}`;
+  if (row.type === 'gap') {
+    return `gap:${row.start}`;
+  }
+  if (row.type === 'hunk') {
+    return `hunk:${row.hunk.newStart}-${row.hunk.newEnd}`;
   }
   const line = row.type === 'line' ? row.line : (row.newLine ?? row.oldLine);
   return line?.newNumber === undefined ? `old:${line?.oldNumber}` : `new:${line.newNumber}`;

@@ -1,0 +1,39 @@
+import { api, type CommitPage, type ListCommitsApiArg } from '../../api/generated';
+
+/**
+ * Adds cache tags and endless paging to the generated endpoints. Invalidating a tag waits for
+ * running requests, so unlike `refetch` it never settles for a response from before a change.
+ */
+export const gitApi = api
+  .enhanceEndpoints({
+    addTagTypes: ['GitWorktree', 'GitHistory', 'CardChanges'],
+    endpoints: {
+      getGitStatus: { providesTags: ['GitWorktree'] },
+      getGitLineCounts: { providesTags: ['GitWorktree'] },
+      getGitDiff: {
+        providesTags: (_diff, _error, { commit, runId }) =>
+          commit || runId ? [] : ['GitWorktree'],
+        // A diff can take megabytes, and a working file's diff is soon out of date.
+        keepUnusedDataFor: 0,
+      },
+      getGitDiffImage: { keepUnusedDataFor: 0 },
+      getCardChanges: { providesTags: ['CardChanges'] },
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      listCommitPages: build.infiniteQuery<CommitPage, ListCommitsApiArg, string | null>({
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: lastPage => lastPage.nextCursor,
+        },
+        query: ({ queryArg, pageParam }) => ({
+          url: '/git/log',
+          params: { ...queryArg, cursor: pageParam },
+        }),
+        providesTags: ['GitHistory'],
+      }),
+    }),
+  });
+
+export const { invalidateTags } = gitApi.util;
