@@ -1,0 +1,12 @@
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** Keeps what precedes it above the keyboard, or above the home bar. */
+export function KeyboardSpacer() {
+  const bottomInset = Math.max(useSafeAreaInsets().bottom - 8, 0);
+  // The library's `height` is a translation, so it is negative.
+  const { height } = useReanimatedKeyboardAnimation();
+  const style = useAnimatedStyle(() => ({ height: Math.max(-height.value, bottomInset) }));
+  return <Animated.View style={style} />;
+}
