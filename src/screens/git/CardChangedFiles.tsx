@@ -48,7 +48,7 @@ export function CardChangedFiles({ card }: { card: CardRead }) {
   }
   const { runs } = currentData;
   return runs.map(run => (
-    <RunFiles key={run.runId} card={card} run={run} isOnlyRun={runs.length === 1} />
+    <RunFiles key={run.snapshotId} card={card} run={run} isOnlyRun={runs.length === 1} />
   ));
 }
 
@@ -65,7 +65,7 @@ function RunFiles({
   const [visibleCount, setVisibleCount] = useState(INITIAL_FILE_COUNT);
   const visibleFiles = run.files.slice(0, visibleCount);
   const nextCount = Math.min(run.files.length - visibleFiles.length, FILE_COUNT_STEP);
-  const params = { projectId: card.projectId, cardId: card.id, runId: run.runId };
+  const params = { projectId: card.projectId, cardId: card.id, snapshotId: run.snapshotId };
   return (
     <>
       <SectionLabel

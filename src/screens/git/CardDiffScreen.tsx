@@ -6,14 +6,14 @@ import { gitApi } from './gitApi';
 export const CARD_CHANGES_LABEL = 'Changed while this card ran';
 
 export function CardDiffScreen({ route, navigation }: ScreenProps<'CardDiff'>) {
-  const { projectId, cardId, runId, path } = route.params;
+  const { projectId, cardId, snapshotId, path } = route.params;
   const { currentData: changes } = gitApi.useGetCardChangesQuery({ cardId });
   useAssistantFocus({ projectId, cardId, path });
   return (
     <RecordedDiffScreen
-      target={{ projectId, runId, path }}
+      target={{ projectId, snapshotId, path }}
       label={CARD_CHANGES_LABEL}
-      files={changes?.runs.find(run => run.runId === runId)?.files}
+      files={changes?.runs.find(run => run.snapshotId === snapshotId)?.files}
       onSelect={selectedPath => navigation.setParams({ path: selectedPath })}
     />
   );

@@ -11,8 +11,8 @@ export const gitApi = api
       getGitStatus: { providesTags: ['GitWorktree'] },
       getGitLineCounts: { providesTags: ['GitWorktree'] },
       getGitDiff: {
-        providesTags: (_diff, _error, { commit, runId }) =>
-          commit || runId ? [] : ['GitWorktree'],
+        providesTags: (_diff, _error, { commit, snapshotId }) =>
+          commit || snapshotId ? [] : ['GitWorktree'],
         // A diff can take megabytes, and a working file's diff is soon out of date.
         keepUnusedDataFor: 0,
       },

@@ -1,6 +1,6 @@
 export type GitStackParams = {
   CommitDetail: { projectId: string; hash: string };
   CommitDiff: { projectId: string; hash: string; path: string };
-  CardDiff: { projectId: string; cardId: string; runId: string; path: string };
+  CardDiff: { projectId: string; cardId: string; snapshotId: string; path: string };
   FileHistory: { projectId: string; path: string };
 };
