@@ -45,8 +45,8 @@ function getSelectedLines({ doc, selection }: EditorState): LineRange {
 }
 
 function sendStatus(state: EditorState): void {
-  const selection = state.selection.main.empty ? null : getSelectedLines(state);
-  const status = { canUndo: undoDepth(state) > 0, canRedo: redoDepth(state) > 0, selection };
+  const hasSelection = !state.selection.main.empty;
+  const status = { canUndo: undoDepth(state) > 0, canRedo: redoDepth(state) > 0, hasSelection };
   send({ type: 'status', status });
 }
 

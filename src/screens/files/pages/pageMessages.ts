@@ -12,7 +12,7 @@ export type ToEditor =
   | { type: 'revealLine'; line: number }
   | { type: 'command'; command: EditorCommand };
 
-export type EditorStatus = { canUndo: boolean; canRedo: boolean; selection: LineRange | null };
+export type EditorStatus = { canUndo: boolean; canRedo: boolean; hasSelection: boolean };
 
 export type FromEditor =
   /** `text` has the file's own line endings and BOM. */
