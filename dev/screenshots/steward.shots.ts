@@ -28,7 +28,9 @@ test('steward with a host', async ({ app, capture, host, project }) => {
   await app.openBoard(host, project.name);
   await steward.open();
   await steward.choosePhoto(await app.page.screenshot(), 'image/png');
-  await app.getField('Question').fill('The checkout page shows this after a slow payment. Which card covers it?');
+  await app
+    .getField('Question')
+    .fill('The checkout page shows this after a slow payment. Which card covers it?');
   await capture('steward-draft');
   await app.tap('Send');
   await expect(steward.answers).toContainText('first.');

@@ -1,6 +1,6 @@
 const BOTTOM_TOLERANCE_PX = 24;
-/** Leaves the end of the question in view above a long answer. */
-const QUESTION_OVERLAP_PX = 64;
+/** How much of the question stays in view above a long answer. */
+const QUESTION_OVERLAP_PX = 88;
 
 type Anchor = 'lastItem' | 'bottom' | 'none';
 

@@ -3,7 +3,6 @@ import subprocess
 import pytest
 
 from tests.assistant.support import StewardClient
-from tests.support.model_server_fixtures import codex, model_server  # noqa: F401
 
 
 @pytest.fixture
@@ -26,7 +25,7 @@ def steward(host, project_id):
 
 
 @pytest.fixture
-def codex_steward(codex, start_host, project_directory):  # noqa: F811
+def codex_steward(codex, start_host, project_directory):
     """On a host with the real Codex CLI, which talks to `model_server`."""
     host = start_host({"codex": codex})
     return StewardClient(host, host.add_project(project_directory))

@@ -3,6 +3,8 @@
 from moggy.assistant import prompt
 from moggy.cards.states import CardAction
 from tests.assistant.support import BLOCKED_REASON
+from tests.support.model_server_protocols import Say
+from tests.support.polling import wait_until
 
 
 def get_prompt(model_server):
@@ -59,3 +61,15 @@ def test_card_text_cannot_start_a_section(codex_steward, model_server):
     codex_steward.ask_question("Why?")
 
     assert get_prompt(model_server).count("\n# Question\n") == 1
+
+
+def test_follow_ups_are_included(codex_steward, model_server):
+    host = codex_steward.host
+    card = host.get_card({"id": codex_steward.add_ended_card("Upgrade the client")})
+    model_server.add_steps(Say("It is in the team vault."))
+    host.post_action(card, "follow-up", question="Where is the key?").raise_for_status()
+    wait_until(lambda: "team vault" in host.client.get(f"/cards/{card['id']}/follow-ups").text)
+
+    codex_steward.ask_question("Why?")
+
+    assert "Where is the key?\n  Its answer: It is in the team vault." in get_prompt(model_server)

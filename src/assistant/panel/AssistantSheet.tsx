@@ -15,7 +15,7 @@ import { useAssistantControls } from '../AssistantContext';
 import { HeaderGestureContext, type PanelProps } from './PanelContext';
 import { clampValue, MAX_SHEET_RATIO, MIN_SHEET_RATIO } from './panelGeometry';
 
-const DEFAULT_RATIO = 0.64;
+const DEFAULT_RATIO = 0.72;
 /** A drag that ends below this share of the area closes the sheet. */
 const CLOSE_RATIO = 0.18;
 const ACCESSIBILITY_STEP = 0.15;
@@ -41,7 +41,6 @@ export function AssistantSheet({ area, openProgress, children }: PanelProps) {
   const dismissKeyboard = () => Keyboard.dismiss();
   const areaHeight = area.height;
   const gesture = Gesture.Pan()
-    .withTestId('sheet-drag')
     .onStart(() => {
       dragStartRatio.set(ratio.get());
       scheduleOnRN(dismissKeyboard);

@@ -102,18 +102,20 @@ def _describe_card(card: CardRead, records: ProjectRecords) -> str:
         f"{event.to_state} {_format_time(event.at)} {_truncate(event.note or '', 150)}".strip()
         for event in card.history[-_MAX_EVENT_COUNT:]
     )
-    fields = {
-        "Agent": card.agent_id,
-        "Blocked because": card.blocked_reason,
-        "Waiting for the user": card.waiting_reason,
-        "Queued because": card.queue_reason,
-        "Result": card.summary,
-        "Description": card.description,
-    }
+    fields = [
+        ("Agent", card.agent_id),
+        ("Blocked because", card.blocked_reason),
+        ("Waiting for the user", card.waiting_reason),
+        ("Queued because", card.queue_reason),
+        ("Result", card.summary),
+        ("Description", card.description),
+    ]
+    for follow_up in records.follow_ups.get(card.id, []):
+        fields += [("Follow-up question", follow_up.question), ("Its answer", follow_up.answer)]
     return _format_entry(
         f"{card.title} ({card.state})",
         [
-            *((name, _truncate(text or "", _MAX_FIELD_LENGTH)) for name, text in fields.items()),
+            *((name, _truncate(text or "", _MAX_FIELD_LENGTH)) for name, text in fields),
             ("History", history),
             ("End of the log", records.log_tails.get(card.id, "").strip()[-_MAX_LOG_LENGTH:]),
         ],

@@ -4,6 +4,7 @@ import asyncio
 from dataclasses import dataclass
 from pathlib import Path
 
+from moggy.agents.follow_ups.models import FollowUp, list_follow_ups
 from moggy.agents.queries import find_latest_run
 from moggy.agents.run_panes import RunPanes
 from moggy.assistant.card_records import CardRecords, read_card_records
@@ -16,6 +17,8 @@ from moggy.user_environment import UserEnvironment
 
 # Each log tail of an open run costs a tmux process.
 MAX_LOG_COUNT = 4
+MAX_FOLLOW_UP_CARD_COUNT = 8
+MAX_FOLLOW_UPS_PER_CARD = 3
 
 
 @dataclass(frozen=True)
@@ -24,8 +27,9 @@ class ProjectRecords:
     focus: ScreenFocus
     search_terms: list[str]
     cards: CardRecords
-    # By card id, for the most relevant cards that have run.
+    # Both by card id, for the most relevant cards only.
     log_tails: dict[str, str]
+    follow_ups: dict[str, list[FollowUp]]
     git: GitRecords
 
 
@@ -40,19 +44,24 @@ class RecordReader:
     ) -> ProjectRecords:
         directory = get_project_directory(self.database, project_id)
         terms = extract_search_terms(question_text)
-        (cards, log_tails), git = await asyncio.gather(
+        (cards, log_tails, follow_ups), git = await asyncio.gather(
             asyncio.to_thread(self._read_cards, project_id, focus, terms),
             asyncio.to_thread(
                 read_git_records, directory, self.user_environment.variables, focus, terms
             ),
         )
-        return ProjectRecords(directory, focus, terms, cards, log_tails, git)
+        return ProjectRecords(directory, focus, terms, cards, log_tails, follow_ups, git)
 
     def _read_cards(
         self, project_id: str, focus: ScreenFocus, search_terms: list[str]
-    ) -> tuple[CardRecords, dict[str, str]]:
+    ) -> tuple[CardRecords, dict[str, str], dict[str, list[FollowUp]]]:
         with self.database.begin() as session:
             cards = read_card_records(session, project_id, focus.card_id, search_terms)
-            started_cards = [card for card in cards.list_cards() if card.attempt_count > 0]
-            runs = [find_latest_run(session, card.id) for card in started_cards[:MAX_LOG_COUNT]]
-        return cards, {run.card_id: self.panes.read_log_tail(run) for run in runs if run}
+            started_ids = [card.id for card in cards.list_cards() if card.attempt_count > 0]
+            runs = [find_latest_run(session, card_id) for card_id in started_ids[:MAX_LOG_COUNT]]
+            follow_ups = {
+                card.id: list_follow_ups(session, card.id)[-MAX_FOLLOW_UPS_PER_CARD:]
+                for card in cards.list_cards()[:MAX_FOLLOW_UP_CARD_COUNT]
+            }
+        log_tails = {run.card_id: self.panes.read_log_tail(run) for run in runs if run}
+        return cards, log_tails, follow_ups
