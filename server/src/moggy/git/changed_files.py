@@ -121,7 +121,7 @@ def parse_summary(records: Iterable[str]) -> DiffSummary:
     summary = DiffSummary()
     record_iterator = iter(records)
     for record in record_iterator:
-        if record.lstrip("\n").startswith(":"):
+        if is_raw_record(record):
             summary.changes.append(parse_raw_change(record, record_iterator))
             continue
         added_count, deleted_count, path = record.split("\t", 2)
@@ -131,6 +131,11 @@ def parse_summary(records: Iterable[str]) -> DiffSummary:
         if added_count != "-":
             summary.line_counts[path] = (int(added_count), int(deleted_count))
     return summary
+
+
+def is_raw_record(record: str) -> bool:
+    # In a log, a newline separates a commit's fields from its first file.
+    return record.startswith((":", "\n:"))
 
 
 def parse_raw_change(record: str, following_records: Iterator[str]) -> RawChange:

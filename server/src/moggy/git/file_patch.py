@@ -2,6 +2,8 @@
 
 import hashlib
 from dataclasses import dataclass, replace
+from functools import cached_property
+from itertools import chain
 
 from moggy.git.changed_files import (
     ABSENT_MODE,
@@ -51,9 +53,9 @@ class FilePatch:
     # The size and mtime of a working file that is too large to compare.
     large_file_signature: tuple[int, int] | None = None
 
-    @property
+    @cached_property
     def hunks(self) -> tuple[bytes, ...]:
-        return tuple(hunk for section in self.sections for hunk in section.hunks)
+        return tuple(chain.from_iterable(section.hunks for section in self.sections))
 
     @property
     def revision(self) -> str:

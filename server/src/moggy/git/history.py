@@ -9,6 +9,7 @@ from moggy.git.changed_files import (
     FIRST_PARENT_OPTIONS,
     Comparison,
     create_changed_files,
+    is_raw_record,
     parse_raw_change,
     parse_summary,
     run_diff,
@@ -17,7 +18,7 @@ from moggy.git.errors import GitCommandError
 from moggy.git.log_format import (
     COMMIT_PLACEHOLDERS,
     create_log_command,
-    parse_commit,
+    parse_commits,
     parse_timestamp,
     replace_invalid_bytes,
 )
@@ -72,12 +73,13 @@ def read_commit_detail(repository: Repository, commit_hash: str) -> CommitDetail
         check_commit_exists(repository, commit_hash)
         raise
     records = split_records(output.stdout)
-    *commit_fields, committer, author_timestamp, message = records[: len(_DETAIL_PLACEHOLDERS)]
+    fields = map(replace_invalid_bytes, records[: len(_DETAIL_PLACEHOLDERS)])
+    *commit_fields, committer, author_timestamp, message = fields
     summary = parse_summary(records[len(_DETAIL_PLACEHOLDERS) :])
     return CommitDetail(
-        **dict(parse_commit(commit_fields)),
-        full_message=replace_invalid_bytes(message).rstrip("\n"),
-        committer=replace_invalid_bytes(committer),
+        **dict(parse_commits(commit_fields)[0]),
+        full_message=message.rstrip("\n"),
+        committer=committer,
         authored_at=parse_timestamp(author_timestamp),
         files=create_changed_files(repository, summary, MAX_ENTRY_COUNT),
         is_truncated=output.is_truncated or len(summary.changes) > MAX_ENTRY_COUNT,
@@ -104,12 +106,19 @@ def _parse_cursor(cursor: str) -> tuple[str, int]:
 def _filter_commits(
     repository: Repository, start_hash: str, query: str, client_path: str, max_count: int
 ) -> list[Commit]:
-    """Return the first matches. `--skip` would miss the renames among the skipped commits."""
-    if client_path:
-        path = repository.get_repository_path(client_path)
-        if query:
-            raise InvalidInputError("invalid_request", "Pass query or path, not both.")
-        return _read_log(repository, start_hash, max_count, "--follow", "--raw", path=path)
+    """Return the first `max_count` matches. Neither filter can resume with `--skip`."""
+    if query and client_path:
+        raise InvalidInputError("invalid_request", "Pass query or path, not both.")
+    if query:
+        return _search_commits(repository, start_hash, query, max_count)
+    return _follow_file(
+        repository, start_hash, repository.get_repository_path(client_path), max_count
+    )
+
+
+def _search_commits(
+    repository: Repository, start_hash: str, query: str, max_count: int
+) -> list[Commit]:
     # In the C locale, git ignores the case of ASCII letters only.
     repository = repository.override_variables(LC_ALL="C.UTF-8")
     # A newline would separate two patterns.
@@ -123,18 +132,24 @@ def _filter_commits(
     return list({commit.hash: commit for commit in merged_commits}.values())[:max_count]
 
 
-def _read_log(
-    repository: Repository, revision: str, max_count: int, *options: str, path: str | None = None
+def _follow_file(
+    repository: Repository, start_hash: str, path: str, max_count: int
 ) -> list[Commit]:
-    comparison = Comparison((*_LOG_COMMAND, f"--max-count={max_count}", "--root", revision))
-    output = run_diff(repository, comparison, options, [path] if path else [])
+    comparison = Comparison((*_LOG_COMMAND, f"--max-count={max_count}", "--root", start_hash))
+    output = run_diff(repository, comparison, ("--follow", "--raw"), [path])
     commits: list[Commit] = []
     records = iter(split_records(output.stdout))
     for record in records:
-        if record.lstrip("\n").startswith(":"):
+        if is_raw_record(record):
             commits[-1].path = repository.get_client_path(parse_raw_change(record, records).path)
-            continue
-        fields = [record, *islice(records, len(COMMIT_PLACEHOLDERS) - 1)]
-        if len(fields) == len(COMMIT_PLACEHOLDERS):  # The size limit may cut off the last commit.
-            commits.append(parse_commit(fields))
+        else:
+            fields = [record, *islice(records, len(COMMIT_PLACEHOLDERS) - 1)]
+            commits += parse_commits(map(replace_invalid_bytes, fields))
     return commits
+
+
+def _read_log(repository: Repository, revision: str, max_count: int, *options: str) -> list[Commit]:
+    arguments = (*_LOG_COMMAND, "-z", f"--max-count={max_count}", *options, revision, "--")
+    return parse_commits(
+        repository.git.run(*arguments).stdout.decode(errors="replace").split("\0")[:-1]
+    )

@@ -1,6 +1,6 @@
 """The fields that `git log` prints for a commit, and their parsing."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import UTC, datetime
 from typing import Literal
 
@@ -27,17 +27,21 @@ def create_log_command(placeholders: Sequence[str]) -> tuple[str, ...]:
     return ("log", format_option, *LOG_OPTIONS, *_DECORATION_OPTIONS)
 
 
-def parse_commit(fields: Sequence[str]) -> Commit:
-    commit_hash, parents, author, author_email, timestamp, decorations, subject = fields
-    return Commit(
-        hash=commit_hash,
-        message=replace_invalid_bytes(subject),
-        author=replace_invalid_bytes(author),
-        author_email=replace_invalid_bytes(author_email),
-        at=parse_timestamp(timestamp),
-        parent_hashes=parents.split(),
-        refs=_parse_refs(replace_invalid_bytes(decorations)) if decorations else [],
-    )
+def parse_commits(fields: Iterable[str]) -> list[Commit]:
+    """Parse groups of `COMMIT_PLACEHOLDERS`, dropping a last one that a size limit has cut off."""
+    groups = zip(*[iter(fields)] * len(COMMIT_PLACEHOLDERS), strict=False)
+    return [
+        Commit(
+            hash=commit_hash,
+            message=subject,
+            author=author,
+            author_email=author_email,
+            at=parse_timestamp(timestamp),
+            parent_hashes=parents.split(),
+            refs=_parse_refs(decorations) if decorations else [],
+        )
+        for commit_hash, parents, author, author_email, timestamp, decorations, subject in groups
+    ]
 
 
 def parse_timestamp(timestamp: str) -> datetime:

@@ -43,7 +43,8 @@ def split_patch(patch: bytes) -> list[PatchSection]:
 
 
 def count_changed_lines(hunks: tuple[bytes, ...]) -> tuple[int, int]:
-    return sum(hunk.count(b"\n+") for hunk in hunks), sum(hunk.count(b"\n-") for hunk in hunks)
+    text = b"\n".join(hunks)
+    return text.count(b"\n+"), text.count(b"\n-")
 
 
 def build_hunk_patch(path: str, hunk: bytes, is_reversed: bool) -> bytes:

@@ -39,6 +39,8 @@ ISOLATION_VARIABLES: Variables = {
     "GIT_LITERAL_PATHSPECS": "1",
     # Otherwise `git status` takes index.lock, and an agent's `git add` fails.
     "GIT_OPTIONAL_LOCKS": "0",
+    # Otherwise `git log` makes one write, and wakes us once, for each commit.
+    "GIT_FLUSH": "0",
     "LANGUAGE": "C",
     "LC_ALL": "C",
 }
