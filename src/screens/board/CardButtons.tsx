@@ -23,8 +23,7 @@ export function CardButtons({ card, size }: CardButtonsProps) {
   }
 
   if (card.state === 'blocked') {
-    const variant = size === 'large' ? 'primary' : 'secondary';
-    return <Button label="Redispatch" variant={variant} {...getButtonProps('redispatch')} />;
+    return <Button label="Redispatch" variant="secondary" {...getButtonProps('redispatch')} />;
   }
   return (
     <>

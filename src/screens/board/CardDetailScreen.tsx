@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type CardRead, useGetCardQuery } from '../../api/generated';
 import { getErrorCode } from '../../api/HostError';
@@ -10,19 +10,20 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Skeleton } from '../../components/Skeleton';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectCard, selectProject } from '../../store/boardSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { joinMetadata } from '../../utils/text';
-import { formatAge } from '../../utils/time';
 import { CardChangedFiles } from '../git/CardChangedFiles';
-import { describeOrigin } from './cardAppearance';
-import { CardButtons, hasCardButtons } from './CardButtons';
+import { BlockedCardButtons, RedispatchNote } from './BlockedCardControls';
+import { CardButtons } from './CardButtons';
+import { CardFollowUps } from './CardFollowUps';
+import { CardHeading } from './CardHeading';
 import { CardHistory } from './CardHistory';
 import { CardLog } from './CardLog';
 import { CardMenuButton } from './CardMenuButton';
 import { CardStatus } from './CardStatus';
+import { useBlockedCard } from './useBlockedCard';
+import { useOpenAgentPane } from './useOpenAgentPane';
 
 export function CardDetailScreen({ route, navigation }: ScreenProps<'CardDetail'>) {
   const { projectId, cardId } = route.params;
@@ -31,10 +32,7 @@ export function CardDetailScreen({ route, navigation }: ScreenProps<'CardDetail'
   const projectName = useAppSelector(state => selectProject(state, projectId)?.name);
   useAssistantFocus({ projectId, cardId });
 
-  function renderContent() {
-    if (card) {
-      return <CardContent card={card} />;
-    }
+  function renderPlaceholder() {
     if (getErrorCode(error) === 'card_not_found' || (isSuccess && !isFetching)) {
       return (
         <EmptyState
@@ -57,51 +55,51 @@ export function CardDetailScreen({ route, navigation }: ScreenProps<'CardDetail'
       title="Card"
       subtitle={projectName}
       actions={card && <CardMenuButton card={card} onDeleted={navigation.goBack} />}
-      footer={
-        <ScreenFooter>
-          {card && hasCardButtons(card) && <CardButtons card={card} size="large" />}
-        </ScreenFooter>
-      }
+      footer={card ? undefined : <ScreenFooter />}
     >
-      <ScrollContent>{renderContent()}</ScrollContent>
+      {card ? (
+        <CardContent key={card.id} card={card} />
+      ) : (
+        <ScrollContent>{renderPlaceholder()}</ScrollContent>
+      )}
     </Screen>
   );
 }
 
 function CardContent({ card }: { card: CardRead }) {
-  const now = useCurrentTime();
+  const blockedCard = useBlockedCard(card);
+  const openPane = useOpenAgentPane(card);
   const hasRun = card.attemptCount > 0;
+  const isBlocked = card.state === 'blocked';
+  const proposalButtons = card.state === 'proposed' && <CardButtons card={card} size="large" />;
   return (
     <>
-      <View style={styles.heading}>
-        <AppText role="heading" variant="heading" selectable>
-          {card.title}
-        </AppText>
-        <AppText variant="detail" color="mutedText">
-          {joinMetadata(
-            hasRun ? card.agentId : describeOrigin(card),
-            hasRun ? `attempt ${card.attemptCount}` : card.agentName && `for ${card.agentName}`,
-            formatAge(card.updatedAt, now),
-          )}
-        </AppText>
-      </View>
-      <CardStatus card={card} />
-      {card.description !== '' && (
-        <>
-          <SectionLabel label="Description" />
-          <AppText selectable style={styles.description}>
-            {card.description}
-          </AppText>
-        </>
-      )}
-      {hasRun && <CardChangedFiles card={card} />}
-      {hasRun && <CardLog card={card} />}
-      <CardHistory card={card} />
+      <ScrollContent>
+        <CardHeading card={card} onOpenPane={openPane} />
+        <CardStatus card={card} onOpenPane={openPane} />
+        <CardFollowUps
+          card={card}
+          followUps={blockedCard.followUps}
+          draft={blockedCard.questionDraft}
+        />
+        {isBlocked && <RedispatchNote blockedCard={blockedCard} />}
+        {card.description !== '' && (
+          <>
+            <SectionLabel label="Description" />
+            <AppText selectable style={styles.description}>
+              {card.description}
+            </AppText>
+          </>
+        )}
+        {hasRun && <CardChangedFiles card={card} />}
+        {hasRun && <CardLog card={card} />}
+        <CardHistory card={card} />
+      </ScrollContent>
+      <ScreenFooter>
+        {isBlocked ? <BlockedCardButtons blockedCard={blockedCard} /> : proposalButtons}
+      </ScreenFooter>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { gap: 4, marginTop: 4, marginBottom: 14 },
-  description: { paddingHorizontal: 4 },
-});
+const styles = StyleSheet.create({ description: { paddingHorizontal: 4 } });

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, Text, View } from 'react-native';
 
 import { type CardRead, useGetCardLogQuery } from '../../api/generated';
 import { AppText } from '../../components/AppText';
@@ -14,6 +14,8 @@ import { createStyleHook } from '../../theme/useTheme';
 
 const POLL_INTERVAL_MS = 2_000;
 const COLLAPSED_LINE_COUNT = 8;
+// The log is plain text, so the usual prefixes of failures stand in for its colours.
+const ERROR_LINE_PATTERN = /^\s*(E {2}|FAIL|error\b|fatal:|\w*(Error|Exception):)/;
 
 export function CardLog({ card }: { card: CardRead }) {
   const styles = useStyles();
@@ -45,7 +47,11 @@ export function CardLog({ card }: { card: CardRead }) {
         <View style={styles.log}>
           <ScrollView horizontal contentContainerStyle={styles.lines}>
             <AppText variant="code" selectable style={styles.text}>
-              {lines.slice(isExpanded ? 0 : -COLLAPSED_LINE_COUNT).join('\n')}
+              {lines.slice(isExpanded ? 0 : -COLLAPSED_LINE_COUNT).map((line, index) => (
+                <Text key={index} style={ERROR_LINE_PATTERN.test(line) && styles.errorText}>
+                  {index > 0 ? `\n${line}` : line}
+                </Text>
+              ))}
             </AppText>
           </ScrollView>
         </View>
@@ -65,4 +71,5 @@ const useStyles = createStyleHook(palette => ({
   },
   lines: { padding: 12 },
   text: { color: DARK_PALETTE.text },
+  errorText: { color: DARK_PALETTE.danger },
 }));

@@ -1,7 +1,8 @@
+import { StyleSheet } from 'react-native';
+
 import type { CardRead, CardState } from '../../api/generated';
-import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { CommandSnippet } from '../../components/CommandSnippet';
 import { getCardAppearance } from './cardAppearance';
 
 const DEFAULT_MESSAGES: Partial<Record<CardState, string>> = {
@@ -12,7 +13,7 @@ const DEFAULT_MESSAGES: Partial<Record<CardState, string>> = {
 };
 
 /** The card's state, with its reason or summary. */
-export function CardStatus({ card }: { card: CardRead }) {
+export function CardStatus({ card, onOpenPane }: { card: CardRead; onOpenPane?(): void }) {
   const { label, icon, color } = getCardAppearance(card);
   const message = card.waitingReason ?? card.blockedReason ?? card.summary ?? card.queueReason;
   return (
@@ -22,12 +23,16 @@ export function CardStatus({ card }: { card: CardRead }) {
       color={color}
       message={message ?? DEFAULT_MESSAGES[card.state]}
     >
-      {card.waitingReason !== null && (
-        <>
-          <AppText variant="detail">Answer it on your computer:</AppText>
-          <CommandSnippet command={`moggy attach ${card.agentId}`} />
-        </>
+      {card.waitingReason !== null && onOpenPane && (
+        <Button
+          label="Answer in the terminal"
+          icon="terminal-outline"
+          onPress={onOpenPane}
+          style={styles.button}
+        />
       )}
     </Callout>
   );
 }
+
+const styles = StyleSheet.create({ button: { marginTop: 6 } });

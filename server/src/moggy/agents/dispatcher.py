@@ -73,10 +73,10 @@ class Dispatcher:
 
     def _list_panes(self) -> dict[str, Pane] | None:
         """Return None if tmux is not asked or does not answer, which says nothing of its panes."""
-        with self._database.begin() as session:
-            has_open_runs = bool(list_open_runs(session))
-        if not has_open_runs and not self._may_have_panes:
-            return None
+        if not self._may_have_panes:
+            with self._database.begin() as session:
+                if not list_open_runs(session):
+                    return None
         try:
             panes = self.panes.list_panes()
         except TmuxError as error:

@@ -20,6 +20,9 @@ class RunStatus(StrEnum):
     EXITED = "exited"
 
 
+BUSY_STATUSES = (RunStatus.STARTING, RunStatus.WORKING, RunStatus.WAITING)
+
+
 class WaitingCause(StrEnum):
     # A dialog before the prompt is submitted, such as directory trust.
     STARTUP = "startup"
@@ -64,7 +67,7 @@ class Run(Base):
     @property
     def holds_slot(self) -> bool:
         """Whether the agent's turn is under way, whatever the card's state."""
-        return self.status not in (RunStatus.IDLE, RunStatus.EXITED)
+        return self.status in BUSY_STATUSES
 
     @property
     def is_reusable(self) -> bool:

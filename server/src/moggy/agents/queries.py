@@ -1,7 +1,7 @@
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from moggy.agents.models import Run
+from moggy.agents.models import BUSY_STATUSES, Run
 from moggy.cards.models import Card
 
 
@@ -10,6 +10,11 @@ def list_open_runs(session: Session, project_id: str | None = None) -> list[Run]
     if project_id is not None:
         statement = statement.join(Run.card).where(Card.project_id == project_id)
     return list(session.scalars(statement))
+
+
+def list_busy_runs(session: Session) -> list[Run]:
+    """Return the runs that hold a slot."""
+    return list(session.scalars(select(Run).where(Run.is_open, Run.status.in_(BUSY_STATUSES))))
 
 
 def find_latest_run(session: Session, card_id: str) -> Run | None:

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from moggy.agents.driver import BuiltInDriver, Drivers
 from moggy.agents.models import Run, RunStatus, WaitingCause
-from moggy.agents.queries import list_open_runs
+from moggy.agents.queries import list_busy_runs
 from moggy.agents.run_events import describe_model_error
 from moggy.agents.run_lifecycle import RunLifecycle
 from moggy.agents.run_panes import RunPanes
@@ -38,7 +38,7 @@ class RunMonitor:
             return
         self._next_poll_time = time.monotonic() + MIN_POLL_INTERVAL_SECONDS
         with self._database.begin() as session:
-            busy_runs = [run for run in list_open_runs(session) if run.holds_slot]
+            busy_runs = list_busy_runs(session)
         for run in busy_runs:
             try:
                 screen_text = self._panes.capture_screen(run)

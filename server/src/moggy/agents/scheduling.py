@@ -96,8 +96,9 @@ async def _watch_spool(
     async for _ in awatch(
         spool_directory,
         watch_filter=lambda change, path: change != Change.deleted and path.endswith(".json"),
-        step=5,
-        debounce=20,
+        # The watcher wakes up once per step, which at 5 ms takes 0.4% of a core.
+        step=15,
+        debounce=30,
         force_polling=False,
         recursive=False,
         stop_event=stop_event,

@@ -6,7 +6,7 @@ from collections.abc import Callable, Sequence
 
 import psutil
 
-from moggy.agents.queries import list_open_runs
+from moggy.agents.queries import list_busy_runs
 from moggy.database import Database
 
 UPDATE_INTERVAL_SECONDS = 10
@@ -38,7 +38,7 @@ class SleepGuard:
     def update_assertion(self) -> None:
         """Keep the computer awake exactly while a card runs or it is on mains power."""
         with self._database.begin() as session:
-            has_busy_run = any(run.holds_slot for run in list_open_runs(session))
+            has_busy_run = bool(list_busy_runs(session))
         if not (has_busy_run or self._is_on_mains_power()):
             self.release_assertion()
         elif not self.is_active:

@@ -42,7 +42,7 @@ def list_follow_ups(card_id: CardIdPath, service: FollowUpServiceDependency) -> 
 async def ask_follow_up(
     card_id: CardIdPath, body: FollowUpRequest, service: FollowUpServiceDependency
 ) -> FollowUpRead:
-    """Store a question about a blocked card. A `follow_ups.changed` frame announces the answer."""
+    """Store a question about a blocked card. A `follow_up.updated` frame announces the answer."""
     return await service.ask_follow_up(card_id, body.question, body.updated_at)
 
 

@@ -31,6 +31,6 @@ class FollowUpList(ApiModel):
     unavailable_reason: str | None = Field(description="Why no question can be answered, if so.")
 
 
-class FollowUpsChangedFrame(ServerFrame):
-    type: Literal["follow_ups.changed"] = "follow_ups.changed"
-    card_id: str
+class FollowUpUpdatedFrame(ServerFrame):
+    type: Literal["follow_up.updated"] = "follow_up.updated"
+    follow_up: FollowUpRead

@@ -1,16 +1,18 @@
 """Answers questions about blocked cards. Neither the card nor its agent's pane changes."""
 
 import asyncio
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime
 from pathlib import Path
 
 from sqlalchemy import update
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from moggy.agents.driver import Drivers
 from moggy.agents.follow_ups.models import FollowUp, FollowUpStatus, list_follow_ups
-from moggy.agents.follow_ups.schemas import FollowUpList, FollowUpRead, FollowUpsChangedFrame
+from moggy.agents.follow_ups.schemas import FollowUpList, FollowUpRead, FollowUpUpdatedFrame
 from moggy.agents.prompts import build_follow_up_prompt
 from moggy.agents.queries import find_latest_run
 from moggy.agents.questions import (
@@ -30,6 +32,7 @@ from moggy.events.hub import EventHub
 from moggy.settings import StewardSettings
 from moggy.user_environment import UserEnvironment
 
+STORE_RETRY_SECONDS = 5
 UNAVAILABLE_REASON = (
     "Follow-ups need Claude Code or Codex on your computer, and neither is installed. "
     "You can still redispatch with a note."
@@ -144,21 +147,31 @@ class FollowUpService:
         task = asyncio.create_task(self._run_job(job))
         self._tasks.add(task)
         task.add_done_callback(self._tasks.discard)
-        self._event_hub.publish(FollowUpsChangedFrame(card_id=job.follow_up.card_id))
+        self._event_hub.publish(FollowUpUpdatedFrame(follow_up=job.follow_up))
         return job.follow_up
 
     async def _run_job(self, job: _AnswerJob) -> None:
         variables = self._user_environment.variables
+        follow_up = job.follow_up.model_copy()
         try:
-            answer = await ask_question(
+            follow_up.answer = await ask_question(
                 job.driver, job.question, variables, self._settings.timeout_seconds
             )
-            values = {"status": FollowUpStatus.ANSWERED, "answer": answer}
+            follow_up.status = FollowUpStatus.ANSWERED
         except QuestionError as error:
-            values = {"status": FollowUpStatus.FAILED, "failure_reason": error.message}
-        await asyncio.to_thread(self._store_result, job.follow_up, values)
+            follow_up.failure_reason = error.message
+            follow_up.status = FollowUpStatus.FAILED
+        # A full disk must not lose the answer or leave the question pending for good.
+        while not await asyncio.to_thread(self._store_result, follow_up):  # noqa: ASYNC110
+            await asyncio.sleep(STORE_RETRY_SECONDS)
+        self._event_hub.publish(FollowUpUpdatedFrame(follow_up=follow_up))
 
-    def _store_result(self, follow_up: FollowUpRead, values: dict[str, str]) -> None:
-        with self._database.begin() as session:
-            session.execute(update(FollowUp).where(FollowUp.id == follow_up.id).values(values))
-        self._event_hub.publish(FollowUpsChangedFrame(card_id=follow_up.card_id))
+    def _store_result(self, follow_up: FollowUpRead) -> bool:
+        values = follow_up.model_dump(
+            include={"status", "answer", "failure_reason"}, by_alias=False
+        )
+        with suppress(OperationalError):
+            with self._database.begin() as session:
+                session.execute(update(FollowUp).where(FollowUp.id == follow_up.id).values(values))
+            return True
+        return False
