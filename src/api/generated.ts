@@ -1104,9 +1104,9 @@ export type ErrorFrame = {
   code: string;
   message: string;
 };
-export type FollowUpsChangedFrame = {
-  type: 'follow_ups.changed';
-  cardId: string;
+export type FollowUpUpdatedFrame = {
+  type: 'follow_up.updated';
+  followUp: FollowUpRead;
 };
 export type CardChangesRecordedFrame = {
   type: 'git.card_changes_recorded';
@@ -1176,8 +1176,8 @@ export type ServerFrame =
       type: 'error';
     } & ErrorFrame)
   | ({
-      type: 'follow_ups.changed';
-    } & FollowUpsChangedFrame)
+      type: 'follow_up.updated';
+    } & FollowUpUpdatedFrame)
   | ({
       type: 'git.card_changes_recorded';
     } & CardChangesRecordedFrame)
