@@ -35,7 +35,7 @@ export function NotificationBanner({
   const top = useSafeAreaInsets().top + 6;
   const { icon, color } = KIND_APPEARANCE[kind];
   const backgroundColor = applyOpacity(usePalette()[color], TINT_OPACITY);
-  const metadata = joinMetadata(subtitle, otherCount > 0 && `and ${otherCount} more`);
+  const metadata = joinMetadata(subtitle, otherCount > 0 && `+${otherCount} more`);
   // A new pairing may need revoking, so its banner stays, unclamped, until it is dismissed.
   const isPersistent = kind === 'pairing';
   const textProps = {

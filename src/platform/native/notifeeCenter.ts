@@ -4,6 +4,7 @@ import notifee, {
   EventType,
   type NotificationSettings,
 } from '@notifee/react-native';
+import { Platform } from 'react-native';
 
 import type { NotificationCenter, NotificationPermission } from '../notificationServices';
 import {
@@ -12,6 +13,16 @@ import {
   IOS_CATEGORIES,
   readResponse,
 } from './notifeeContent';
+
+// Android silently drops an app's new notifications once it shows 50, or 25 on some versions.
+const MAX_ANDROID_NOTIFICATION_COUNT = 20;
+
+async function withdrawOldest(): Promise<void> {
+  const displayed = await notifee.getDisplayedNotifications();
+  const newestFirst = displayed.sort((first, second) => Number(second.date) - Number(first.date));
+  const oldestIds = newestFirst.slice(MAX_ANDROID_NOTIFICATION_COUNT).flatMap(({ id }) => id ?? []);
+  await notifee.cancelDisplayedNotifications(oldestIds);
+}
 
 function convertSettings({ authorizationStatus }: NotificationSettings): NotificationPermission {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
@@ -25,7 +36,10 @@ export const notifeeCenter: NotificationCenter = {
   requestPermission: async () => convertSettings(await notifee.requestPermission()),
 
   async display(notification) {
-    await notifee.createChannel(getAndroidChannel(notification.kind));
+    if (Platform.OS === 'android') {
+      await notifee.createChannel(getAndroidChannel(notification.kind));
+      await withdrawOldest();
+    }
     await notifee.displayNotification(createNotifeeNotification(notification));
   },
   withdraw: notificationIds => notifee.cancelDisplayedNotifications(notificationIds),
