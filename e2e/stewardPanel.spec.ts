@@ -58,6 +58,7 @@ test.describe('on a tablet', () => {
     await expect.poll(async () => (await steward.getBox()).x).toBeLessThan(firstBox.x - 250);
     await steward.dragCorner('bottom-right', { x: 200, y: 100 });
     await expect.poll(async () => (await steward.getBox()).width).toBeGreaterThan(550);
+    await expect(app.getText('Proposal 1')).not.toBeInViewport();
     await app.getText('Proposal 8').hover();
     await app.page.mouse.wheel(0, 2000);
     await expect(app.getText('Proposal 1')).toBeInViewport();
