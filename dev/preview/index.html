@@ -30,6 +30,10 @@
       textarea {
         outline: none;
       }
+      /* A phone applies a switch's thumbColor in both positions; react-native-web only when off. */
+      div:has(+ input[role='switch']:checked) {
+        background-color: #f0f0f0 !important;
+      }
     </style>
   </head>
   <body>
