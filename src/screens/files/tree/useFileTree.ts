@@ -1,12 +1,18 @@
 import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { api } from '../../../api/generated';
+import type { RootState } from '../../../store/createStore';
 import { useAppDispatch, useAppSelector, useStoredValue } from '../../../store/hooks';
 import { filesApi } from '../filesApi';
 import { buildTreeRows } from './buildTreeRows';
 
 const NO_PATHS: string[] = [];
 const { listFiles } = filesApi.endpoints;
+
+function selectListing(state: RootState, projectId: string, path: string) {
+  return api.endpoints.listFiles.select({ projectId, path })(state);
+}
 
 /** The visible rows under `rootPath`. Each directory is fetched when it is expanded. */
 export function useFileTree(projectId: string, rootPath: string) {
@@ -27,11 +33,11 @@ export function useFileTree(projectId: string, rootPath: string) {
   }, [dispatch, projectId, paths]);
 
   const listings = useAppSelector(
-    state => paths.map(path => listFiles.select({ projectId, path })(state).data),
+    state => paths.map(path => selectListing(state, projectId, path).data),
     shallowEqual,
   );
   const errors = useAppSelector(
-    state => paths.map(path => listFiles.select({ projectId, path })(state).error),
+    state => paths.map(path => selectListing(state, projectId, path).error),
     shallowEqual,
   );
   const rows = useMemo(() => {
