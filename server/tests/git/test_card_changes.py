@@ -1,8 +1,11 @@
 import os
+from contextlib import contextmanager
 
 import pytest
+from sqlalchemy import select
 
 from moggy.agents.command_driver import CommandDriver
+from moggy.agents.models import Run, RunStatus
 from moggy.git.snapshots import MAX_SNAPSHOT_BYTES
 from tests.git.support import NUMBERED_LINES, GitApi, get_error, select_fields
 from tests.support.polling import wait_until
@@ -22,6 +25,13 @@ def run_card(host, project_id, tmp_path):
         return wait_for_end(host, host.approve_new_card(project_id), state=final_state)
 
     return run
+
+
+@contextmanager
+def open_run(host):
+    """Yield a transaction and the host's only run."""
+    with host.core.database.begin() as session:
+        yield session, session.scalars(select(Run)).one()
 
 
 def list_runs(host, card):
@@ -138,3 +148,36 @@ def test_objects_of_a_deleted_card_are_removed_at_the_next_run(host, run_card, s
     [run] = list_runs(host, run_card("true"))
 
     assert os.listdir(settings.data_directory / "snapshots") == [run["snapshotId"]]
+
+
+def test_run_resumed_in_its_terminal_records_another_attempt(desk, host, project_id, tmp_path):
+    (tmp_path / "agent.sh").write_text("echo 1 > first; exec sleep 600")
+    card = host.approve_new_card(project_id)
+    wait_until((desk.directory / "first").exists)
+    lifecycle = host.app.state.dispatcher.lifecycle
+    with open_run(host) as (session, run):
+        lifecycle.fail_turn(session, run, "Needs a decision.")
+    desk.write_files({"between": "1\n"})
+
+    with open_run(host) as (session, run):
+        lifecycle.resume_card(session, run)
+        lifecycle.set_status(session, run, RunStatus.WORKING)
+    desk.write_files({"second": "1\n"})
+    with open_run(host) as (session, run):
+        lifecycle.fail_turn(session, run, "Needs another decision.")
+
+    assert list(map(list_changed_paths, list_runs(host, card))) == [["first"], ["second"]]
+
+
+@pytest.mark.usefixtures("desk")
+def test_turn_that_ended_as_the_host_stopped_is_recorded_at_start(
+    host, project_id, start_host, tmp_path
+):
+    host.app.state.dispatcher.lifecycle.turn_end_listeners.clear()
+    (tmp_path / "agent.sh").write_text("echo 1 > a.txt")
+    card = host.wait_for_card(host.approve_new_card(project_id), state="done")
+    host.stop()
+
+    restarted_host = start_host()
+
+    assert list(map(list_changed_paths, list_runs(restarted_host, card))) == [["a.txt"]]

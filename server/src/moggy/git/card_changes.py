@@ -54,15 +54,9 @@ class CardChangeService:
     def record_start(self, run: Run) -> None:
         """Take the first tree of the run's current attempt, unless that has been done."""
         # A turn that the user starts after the card is done is not the card's work.
-        if not (run.holds_slot and run.controls_card):
+        if not (run.holds_slot and run.controls_card) or self._has_current_snapshot(run):
             return
-        with self._database.begin() as session:
-            is_covering = or_(_IS_RUNNING, RunSnapshot.attempt_number == run.attempt_number)
-            if session.scalar(
-                select(RunSnapshot.id).where(RunSnapshot.run_id == run.id, is_covering)
-            ):
-                return
-        self.delete_unused_objects()
+        self._delete_unused_objects()
         snapshot = RunSnapshot(
             id=generate_id(),
             run_id=run.id,
@@ -118,7 +112,22 @@ class CardChangeService:
         repository = use_object_directory(self._open_repository(run), self._get_directory(snapshot))
         return repository, compare_trees(str(snapshot.start_tree_id), str(snapshot.end_tree_id))
 
-    def delete_unused_objects(self) -> None:
+    def recover(self) -> None:
+        """Complete the snapshots whose turn ended just before the host stopped. Call at start."""
+        with self._database.begin() as session:
+            runs = session.scalars(select(Run).join(RunSnapshot).where(_IS_RUNNING)).all()
+        for run in runs:
+            if not run.holds_slot:
+                self.record_end(run)
+        self._delete_unused_objects()
+
+    def _has_current_snapshot(self, run: Run) -> bool:
+        is_current = or_(_IS_RUNNING, RunSnapshot.attempt_number == run.attempt_number)
+        statement = select(RunSnapshot.id).where(RunSnapshot.run_id == run.id, is_current)
+        with self._database.begin() as session:
+            return session.scalar(statement) is not None
+
+    def _delete_unused_objects(self) -> None:
         """Delete the objects of snapshots that were deleted with their card or project."""
         with self._database.begin() as session:
             snapshot_ids = set(session.scalars(select(RunSnapshot.id)))

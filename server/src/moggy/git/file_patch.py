@@ -19,6 +19,7 @@ from moggy.git.file_content import get_large_file_signature
 from moggy.git.index import TEMPORARY_INDEX_CONFIG, read_entries, use_empty_index
 from moggy.git.patch import MAX_PATCH_BYTES, PatchSection, split_patch, truncate_patch
 from moggy.git.porcelain import split_records
+from moggy.git.process_output import ProcessOutput
 from moggy.git.repository import Repository
 from moggy.git.schemas import GitConflict
 from moggy.paths import resolve_project_path
@@ -31,6 +32,8 @@ _PATCH_OPTIONS = (
     "--src-prefix=a/",
     "--dst-prefix=b/",
 )
+# A change of type, such as from a file to a symlink, is a deletion and an addition.
+_SECTION_COUNTS = {"T": 2, "U": 0}
 # Stage 1 is the common ancestor, 2 is ours and 3 is theirs.
 _CONFLICTS_BY_STAGES = {
     (1, 2, 3): GitConflict.BOTH_MODIFIED,
@@ -46,7 +49,6 @@ _CONFLICTS_BY_STAGES = {
 @dataclass(frozen=True)
 class FilePatch:
     change: RawChange
-    # A change of type, such as from a file to a symlink, has two sections.
     sections: tuple[PatchSection, ...] = ()
     is_truncated: bool = False
     conflict: GitConflict | None = None
@@ -84,29 +86,38 @@ def _run_patch_command(
     signature = get_large_file_signature(repository, path) if comparison is UNSTAGED else None
     format_options = ("--raw",) if signature else ("--raw", *_PATCH_OPTIONS)
     output = run_diff(repository, comparison, format_options, (path, *other_paths), MAX_PATCH_BYTES)
+    patch = _parse_file_patch(output, path)
+    if patch and signature:
+        return replace(patch, large_file_signature=signature)
+    # `--raw` also lists a file whose timestamps alone differ from the index.
+    if patch is None or (patch.change.code == "M" and not patch.sections):
+        return None
+    return patch
+
+
+def _parse_file_patch(output: ProcessOutput, path: str) -> FilePatch | None:
+    """Select `path` from the output, which also covers a directory that has taken its name."""
+    # An empty record separates the raw records from the patch.
     raw_output, separator, patch = output.stdout.partition(b"\0\0")
     changes = parse_summary(split_records(raw_output + separator[:1])).changes
-    # The pathspec also matches the files of a directory that has replaced `path`.
     own_changes = [change for change in changes if change.path == path]
     if not own_changes:
         return None
     limited_patch = truncate_patch(patch)
-    sections = tuple(split_patch(limited_patch))
-    is_truncated = output.is_truncated or len(limited_patch) < len(patch)
-    if len(own_changes) < len(changes):
-        start = sum(map(_count_sections, changes[: changes.index(own_changes[0])]))
-        end = start + sum(map(_count_sections, own_changes))
-        is_truncated &= end >= len(sections)
-        sections = sections[start:end]
-    # A conflicted file has a `U` record, followed by its comparison with our version, if any.
-    change = replace(own_changes[-1], code=own_changes[0].code)
-    if change.code == "M" and not (sections or signature or is_truncated):
-        return None  # Only the file's timestamps differ from the index.
-    return FilePatch(change, sections, is_truncated, large_file_signature=signature)
+    sections = split_patch(limited_patch)
+    start_index = _count_sections(changes[: changes.index(own_changes[0])])
+    end_index = start_index + _count_sections(own_changes)
+    is_output_truncated = output.is_truncated or len(limited_patch) < len(patch)
+    return FilePatch(
+        # A conflicted file has a `U` record, followed by its comparison with our version, if any.
+        change=replace(own_changes[-1], code=own_changes[0].code),
+        sections=tuple(sections[start_index:end_index]),
+        is_truncated=is_output_truncated and end_index >= len(sections),
+    )
 
 
-def _count_sections(change: RawChange) -> int:
-    return {"T": 2, "U": 0}.get(change.code, 1)
+def _count_sections(changes: list[RawChange]) -> int:
+    return sum(_SECTION_COUNTS.get(change.code, 1) for change in changes)
 
 
 def _read_rename_patch(
