@@ -77,6 +77,30 @@ test('vim survives a reconnect with the screen that tmux reports', async ({
   }).toPass();
 });
 
+test('a reopened tab has its last 5,000 lines once, with wrapped lines whole', async ({
+  app,
+  terminal,
+}) => {
+  const suffix = 'x'.repeat(60);
+  await terminal.runCommand(`seq 9000; seq -f %g${suffix} 9001 9100; echo end; cat`);
+  await expect(terminal.rows).toContainText(`9100${suffix}end`);
+  await app.tap('Back');
+  await app.selectTab('Terminal');
+
+  const { x, y } = await terminal.locateRow('end');
+  await app.page.touchscreen.tap(x, y);
+  await terminal.tapKeys('Select all');
+  await expect(terminal.page.locator('.xterm-selection > div').first()).toHaveCSS('top', '0px');
+  await terminal.tapKeys('Copy');
+
+  await expect(app.getText('Copied')).toBeVisible();
+  const lines = (await app.page.evaluate(() => navigator.clipboard.readText())).split('\n');
+  // The 100 wrapped lines take two rows each.
+  const numbers = Array.from({ length: 4900 }, (_, index) => 4201 + index);
+  const expectedLines = numbers.map(number => `${number}${number > 9000 ? suffix : ''}`);
+  expect(lines.slice(-4901)).toEqual([...expectedLines, 'end']);
+});
+
 test('holding and dragging selects text to copy', async ({ app, terminal }) => {
   await terminal.runCommand("clear; printf 'first line\\nsecond line\\nthird line\\n'");
   const start = await terminal.locateRow('first line');
@@ -91,20 +115,28 @@ test('holding and dragging selects text to copy', async ({ app, terminal }) => {
   await expect.poll(readClipboard).toBe('first line\nsecond line');
 });
 
-test('swiping scrolls the history, and scrolls less', async ({ app, terminal }) => {
+test('swiping scrolls the history', async ({ app, terminal }) => {
   await terminal.runCommand('seq -f line%g. 900');
   await expect(terminal.rows).toContainText('line900.');
 
   await terminal.swipe('down');
+
   await expect(terminal.rows).not.toContainText('line900.');
   await expect(app.getButton('Latest output')).toBeVisible();
   await expect(terminal.field).not.toBeFocused();
-  await terminal.runCommand('seq -f row%g. 900 | less');
-  await expect(terminal.rows).toContainText('row1.');
-  await terminal.swipe('up');
-
-  await expect(terminal.rows).not.toContainText('row1.');
 });
+
+for (const program of ['less', 'vim -u NONE -N -c "set mouse=a" -']) {
+  test(`swiping scrolls ${program}`, async ({ terminal }) => {
+    await terminal.runCommand(`seq -f row%g. 900 | ${program}`);
+    await expect(terminal.rows).toContainText('row1.');
+
+    await terminal.swipe('up');
+
+    await expect(terminal.rows).not.toContainText('row1.');
+    await expect(terminal.rows).toContainText(/row\d+\./);
+  });
+}
 
 test('composed text is sent once, and queries in the output are answered once', async ({
   app,

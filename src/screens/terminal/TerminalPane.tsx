@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Keyboard, type TextInput, View } from 'react-native';
+import { Keyboard, Platform, type TextInput, View } from 'react-native';
 
 import { useOverlays } from '../../components/overlays/OverlayContext';
 import { WebViewPage } from '../../components/WebViewPage';
@@ -38,7 +38,10 @@ export function TerminalPane({ tabId, fontSize, footer }: TerminalPaneProps) {
     }
   }, [watch.isInputEnabled]);
   useEffect(() => {
-    // Android's back action hides the keyboard but leaves the field focused.
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    // The back action hides the keyboard but leaves the field focused.
     const subscription = Keyboard.addListener('keyboardDidHide', () => fieldRef.current?.blur());
     return () => subscription.remove();
   }, []);

@@ -25,7 +25,13 @@ export function useTerminalTabs(projectId: string) {
       setPublished({ tabs: frame.tabs, isCurrent: true });
     }
   });
-  useEffect(() => setPublished(value => value && { ...value, isCurrent: false }), [isOnline]);
+  const expirePublished = () => setPublished(value => value && { ...value, isCurrent: false });
+  useEffect(expirePublished, [isOnline]);
+  // A card's runs are deleted with it, without a frame of their own.
+  useServerFrame('card.deleted', () => {
+    expirePublished();
+    refetch();
+  });
   useEffect(
     () => setPublished(value => (value?.isCurrent ? value : undefined)),
     [fulfilledTimeStamp],

@@ -66,9 +66,7 @@ def render_snapshot(results: list[bytes]) -> Snapshot:
     if is_alternate_screen:
         parts.append(f"{_CSI}?1049h")
     elif history:
-        # Wrapped lines are joined, so they copy as one line. The capture includes the screen,
-        # which is drawn again by position in case the emulator wrapped it differently.
-        parts.append(history[0].decode(errors="replace").replace("\n", "\r\n"))
+        parts.append(_print_lines(history[0], state))
     parts += [
         _erase_screen(state),
         _draw_rows(rows),
@@ -79,6 +77,17 @@ def render_snapshot(results: list[bytes]) -> Snapshot:
     ]
     size = SnapshotSize(column_count=state["pane_width"], row_count=state["pane_height"])
     return Snapshot("".join(parts), size, is_alternate_screen)
+
+
+def _print_lines(capture: bytes, state: PaneState) -> str:
+    """Print history and screen with wrapped lines joined, so that they copy as one line.
+
+    The screen is then drawn again by position, in case the emulator wrapped it differently.
+    """
+    lines = capture.decode(errors="replace").split("\n")
+    # tmux pads lines with spaces. On the screen they stay, because they can occupy a row.
+    history_lines = [line.rstrip(" ") for line in lines[: -state["pane_height"]]]
+    return "\r\n".join(history_lines + lines[-state["pane_height"] :])
 
 
 def _erase_screen(state: PaneState) -> str:
