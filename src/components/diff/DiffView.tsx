@@ -1,11 +1,6 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Animated, {
-  useAnimatedScrollHandler,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
 
 import { TEXT_STYLES } from '../../theme/measures';
 import { createStyleHook } from '../../theme/useTheme';
@@ -13,6 +8,7 @@ import { buildRows, type DiffRow, getRowKey } from './buildRows';
 import { CodeRow } from './CodeRow';
 import { createExcerpt, type Excerpt } from './createExcerpt';
 import { GapExpander } from './GapExpander';
+import { HorizontalScroller, Pinned } from './HorizontalScroller';
 import { HunkHeader } from './HunkHeader';
 import { parseHunk } from './parseHunk';
 import { SelectionBar } from './SelectionBar';
@@ -62,7 +58,6 @@ export function DiffView({
 }: DiffViewProps) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const [viewportWidth, setViewportWidth] = useState<number>();
   const language = useMemo(() => getLanguage(path), [path]);
   const hunks = useMemo(() => patches.map(parseHunk), [patches]);
   const { expandedLines, expandRange } = useExpandedLines(patches, loadLines);
@@ -75,26 +70,27 @@ export function DiffView({
   const lastHunk = hunks.at(-1);
   const maxLineNumber = Math.max(oldLineCount ?? 0, lastHunk?.oldEnd ?? 0, lastHunk?.newEnd ?? 0);
   const digitCount = String(maxLineNumber).length;
+  const hunkRowIndexes = useMemo(
+    () => rows.flatMap((row, index) => (row.type === 'hunk' ? index : [])),
+    [rows],
+  );
   const maxLineLength = hunks.reduce((length, hunk) => Math.max(length, hunk.maxLineLength), 0);
   const columnCount = Math.min(maxLineLength, MAX_UNWRAPPED_LENGTH) + GUTTER_LENGTH;
-  const isScrollable = !isWrapped && !isSideBySide;
-  const minWidth = isScrollable ? columnCount * CHARACTER_WIDTH * fontScale : 0;
-
-  // Headers and buttons stay in view while the code scrolls sideways.
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.x));
-  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
-  function pinToViewport(content: ReactNode) {
-    return <Animated.View style={[{ width: viewportWidth }, pinnedStyle]}>{content}</Animated.View>;
-  }
+  const contentWidth = isWrapped || isSideBySide ? 0 : columnCount * CHARACTER_WIDTH * fontScale;
 
   function renderRow({ item: row, index }: ListRenderItemInfo<DiffRow>) {
     if (row.type === 'gap') {
-      return pinToViewport(<GapExpander gap={row} onExpand={expandRange} />);
+      return (
+        <Pinned>
+          <GapExpander gap={row} onExpand={expandRange} />
+        </Pinned>
+      );
     }
     if (row.type === 'hunk') {
-      return pinToViewport(
-        <HunkHeader hunk={row.hunk} action={renderHunkAction?.(row.hunkIndex)} />,
+      return (
+        <Pinned>
+          <HunkHeader hunk={row.hunk} action={renderHunkAction?.(row.hunkIndex)} />
+        </Pinned>
       );
     }
     const { firstIndex = -1, lastIndex = -1 } = selectedRange ?? {};
@@ -111,25 +107,19 @@ export function DiffView({
   }
 
   return (
-    <View style={styles.view} onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}>
-      <Animated.ScrollView
-        horizontal
-        bounces={false}
-        scrollEnabled={isScrollable}
-        scrollEventThrottle={16}
-        onScroll={handleScroll}
-        contentContainerStyle={[styles.content, { minWidth }]}
-      >
+    <View style={styles.view}>
+      <HorizontalScroller contentWidth={contentWidth}>
         <FlashList
           data={rows}
           renderItem={renderRow}
           keyExtractor={getRowKey}
           getItemType={row => row.type}
-          ListHeaderComponent={header && pinToViewport(header)}
-          ListFooterComponent={footer && pinToViewport(footer)}
+          stickyHeaderIndices={hunkRowIndexes}
+          ListHeaderComponent={header && <Pinned>{header}</Pinned>}
+          ListFooterComponent={footer && <Pinned>{footer}</Pinned>}
           contentContainerStyle={{ paddingBottom: bottomInset }}
         />
-      </Animated.ScrollView>
+      </HorizontalScroller>
       {selectedRange && (
         <SelectionBar
           excerpt={createExcerpt(rows.slice(selectedRange.firstIndex, selectedRange.lastIndex + 1))}
@@ -144,5 +134,4 @@ export function DiffView({
 
 const useStyles = createStyleHook(palette => ({
   view: { flex: 1, backgroundColor: palette.codeBackground },
-  content: { width: '100%' },
 }));

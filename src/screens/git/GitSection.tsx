@@ -53,7 +53,7 @@ export function GitSection({ project, footer }: SectionProps) {
   const hasNoRepository = getErrorCode(error) === 'not_a_repository';
   if (status === undefined || hasNoRepository) {
     return (
-      <Screen {...header} footer={footer}>
+      <Screen title={project.name} footer={footer}>
         {hasNoRepository ? (
           <NoRepositoryState onRetry={refetch} />
         ) : (

@@ -1,5 +1,8 @@
 import { api, type CommitPage, type ListCommitsApiArg } from '../../api/generated';
 
+// An image can have 20 MB.
+const IMAGE_TIMEOUT_MS = 120_000;
+
 /**
  * Adds cache tags and endless paging to the generated endpoints. Invalidating a tag waits for
  * running requests, so unlike `refetch` it never settles for a response from before a change.
@@ -16,7 +19,10 @@ export const gitApi = api
         // A diff can take megabytes, and a working file's diff is soon out of date.
         keepUnusedDataFor: 0,
       },
-      getGitDiffImage: { keepUnusedDataFor: 0 },
+      getGitDiffImage: {
+        query: params => ({ url: '/git/diff/image', params, timeoutMs: IMAGE_TIMEOUT_MS }),
+        keepUnusedDataFor: 0,
+      },
       getCardChanges: { providesTags: ['CardChanges'] },
     },
   })

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
@@ -30,6 +31,7 @@ export function CommitForm({ projectId, status, stagedCount, isStaging }: Commit
   const isOnline = useIsOnline();
   const marginBottom = useFooterClearance();
   const commit = useCommit(projectId, status);
+  const [isEditing, setIsEditing] = useState(false);
   const characterCount = countCharacters(commit.message);
   const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
   // A merge that keeps our side of every conflict stages nothing, yet needs its commit.
@@ -60,6 +62,8 @@ export function CommitForm({ projectId, status, stagedCount, isStaging }: Commit
 
   return (
     <KeyboardStickyView
+      // The assistant's keyboard must not move this form.
+      enabled={isEditing}
       offset={{ opened: marginBottom - KEYBOARD_GAP }}
       style={[styles.form, { marginBottom }]}
     >
@@ -75,6 +79,8 @@ export function CommitForm({ projectId, status, stagedCount, isStaging }: Commit
         value={commit.message}
         onChangeText={commit.setMessage}
         readOnly={commit.isCommitting}
+        onFocus={() => setIsEditing(true)}
+        onBlur={() => setIsEditing(false)}
         multiline
         style={styles.input}
       />

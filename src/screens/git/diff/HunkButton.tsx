@@ -5,13 +5,18 @@ import { Touchable } from '../../../components/Touchable';
 import { BAR_FONT_SCALE_LIMIT, TOUCH_TARGET } from '../../../theme/measures';
 import { createStyleHook } from '../../../theme/useTheme';
 
-type HunkButtonProps = { label: string; isDisabled: boolean; onPress(): void };
+type HunkButtonProps = { label: string; hunkIndex: number; isDisabled: boolean; onPress(): void };
 
 /** A small pill inside a full-size touch target. */
-export function HunkButton({ label, isDisabled, onPress }: HunkButtonProps) {
+export function HunkButton({ label, hunkIndex, isDisabled, onPress }: HunkButtonProps) {
   const styles = useStyles();
   return (
-    <Touchable disabled={isDisabled} onPress={onPress} style={styles.target}>
+    <Touchable
+      aria-label={`${label} ${hunkIndex + 1}`}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={styles.pill}>
         <AppText variant="label" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
           {label}

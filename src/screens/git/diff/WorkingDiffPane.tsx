@@ -95,6 +95,7 @@ export function WorkingDiffPane({
             diff.canStageHunks && (
               <HunkButton
                 label={staged ? 'Unstage hunk' : 'Stage hunk'}
+                hunkIndex={hunkIndex}
                 isDisabled={isDisabled}
                 onPress={() => handleHunkPress(diff, hunkIndex)}
               />
@@ -140,6 +141,6 @@ const useStyles = createStyleHook(palette => ({
     backgroundColor: applyOpacity(palette.waiting, TINT_OPACITY),
   },
   text: { flex: 1, paddingLeft: 4 },
-  bar: { flexDirection: 'row', paddingHorizontal: GUTTER, paddingTop: 8, marginBottom: -6 },
-  wideBar: { paddingBottom: 8, marginBottom: 0, backgroundColor: palette.column },
+  bar: { flexDirection: 'row', paddingHorizontal: GUTTER, paddingTop: 8 },
+  wideBar: { paddingBottom: 8, backgroundColor: palette.column },
 }));

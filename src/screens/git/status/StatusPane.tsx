@@ -1,8 +1,9 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { GitStatus, GitStatusEntry } from '../../../api/generated';
+import { EdgeFade } from '../../../components/EdgeFade';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { TextButton } from '../../../components/TextButton';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
@@ -16,6 +17,8 @@ import { CleanState } from './statusEmptyStates';
 import { getEntryKey, getGroupName, GROUP_NAMES, type GroupName } from './statusEntries';
 import { StatusNotices } from './StatusNotices';
 import { useOptimisticStaging } from './useOptimisticStaging';
+
+const FADE_HEIGHT = 16;
 
 type StatusRow = { key: string } & (
   | { type: 'heading'; name: GroupName; entries: GitStatusEntry[] }
@@ -98,20 +101,23 @@ export function StatusPane({
 
   return (
     <>
-      <FlashList
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={row => row.key}
-        getItemType={row => row.type}
-        // Anchoring to a row would scroll the list whenever that row changes groups.
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={<StatusNotices status={status} error={error} />}
-        ListEmptyComponent={CleanState}
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
-      />
+      <View style={styles.list}>
+        <FlashList
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={row => row.key}
+          getItemType={row => row.type}
+          // Anchoring to a row would scroll the list whenever that row changes groups.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={<StatusNotices status={status} error={error} />}
+          ListEmptyComponent={CleanState}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.content}
+        />
+        <EdgeFade edge="bottom" height={FADE_HEIGHT} />
+      </View>
       <CommitForm
         projectId={projectId}
         status={status}
@@ -123,5 +129,6 @@ export function StatusPane({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: 12 },
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: FADE_HEIGHT },
+  list: { flex: 1 },
 });
