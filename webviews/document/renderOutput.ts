@@ -32,27 +32,15 @@ export function getImageUrl(bundle: MimeBundle): string | undefined {
     : `data:${type};base64,${content}`;
 }
 
+/** Kernels write one formula, with or without delimiters, or text that contains formulas. */
 function renderLatex(source: string): HTMLElement {
-  // Some kernels write one formula, with or without delimiters, and others text with formulas.
-  const tex =
-    source.includes('$') || OUTER_DELIMITERS.test(source)
-      ? OUTER_DELIMITERS.exec(source)?.[1]
-      : source;
-  return tex === undefined
-    ? renderMarkdown(source)
-    : renderFormula({ source, tex, isDisplay: true });
+  const tex = OUTER_DELIMITERS.exec(source)?.[1] ?? source;
+  return tex.includes('$') ? renderMarkdown(source) : renderFormula({ source, tex, isDisplay: true });
 }
 
 /** Renders the richest representation in `bundle` that works without scripts. */
 function renderBundle(bundle: MimeBundle): HTMLElement {
   const getText = (type: string) => joinText(bundle[type] ?? '');
-  const imageUrl = getImageUrl(bundle);
-  if (imageUrl) {
-    return Object.assign(createElement('img', 'figure'), {
-      src: imageUrl,
-      alt: getText('text/plain'),
-    });
-  }
   const html = sanitizeHtml(getText('text/html'));
   if (html.textContent?.trim() || html.querySelector('img')) {
     return html;
@@ -62,6 +50,13 @@ function renderBundle(bundle: MimeBundle): HTMLElement {
   }
   if (bundle['text/latex']) {
     return renderLatex(getText('text/latex'));
+  }
+  const imageUrl = getImageUrl(bundle);
+  if (imageUrl) {
+    return Object.assign(createElement('img', 'figure'), {
+      src: imageUrl,
+      alt: getText('text/plain'),
+    });
   }
   return renderAnsi(getText('text/plain') || 'This output only works in Jupyter.');
 }

@@ -148,7 +148,7 @@
 .formula {
   display: inline-flex;
   max-width: 100%;
-  margin: -0.2em 0;
+  margin: -0.2em -2px -0.2em 0;
   padding: 0.2em 2px 0.2em 0;
   overflow: auto hidden;
   white-space: nowrap;

@@ -1,8 +1,9 @@
 import type { ContentMatch } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
-import { TOUCH_TARGET } from '../../../theme/measures';
+import { RADII, TOUCH_TARGET } from '../../../theme/measures';
 import { applyOpacity } from '../../../theme/palette';
+import { createCardSurface } from '../../../theme/surfaces';
 import { createStyleHook } from '../../../theme/useTheme';
 
 export function MatchRow({ match, onPress }: { match: ContentMatch; onPress(): void }) {
@@ -26,18 +27,18 @@ export function MatchRow({ match, onPress }: { match: ContentMatch; onPress(): v
 
 const useStyles = createStyleHook(palette => ({
   row: {
+...createCardSurface(palette, RADII.button),
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
     marginHorizontal: 8,
-    marginBottom: 2,
+    marginBottom: 4,
     paddingRight: 10,
     paddingVertical: 4,
-    borderRadius: 8,
-    backgroundColor: palette.column,
+    
   },
   lineNumber: { minWidth: 30, paddingLeft: 6, textAlign: 'right' },
   text: { flex: 1 },
-  highlight: { fontWeight: '700', backgroundColor: applyOpacity(palette.waiting, 0.26) },
+  highlight: { fontWeight: '700', backgroundColor: applyOpacity(palette.link, 0.2) },
 }));

@@ -29,7 +29,7 @@ export function SourceView({ file, ...pageProps }: SourceViewProps) {
   const styles = useStyles();
   const pageRef = useRef<PageHandle<ToEditor>>(null);
   const [status, setStatus] = useState(INITIAL_STATUS);
-  const { isWrapped, toggleWrap } = useLineWrap();
+  const { isWrapped } = useLineWrap();
   const bottomInset = useFooterClearance();
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   // The offset is negative while the keyboard is open.
@@ -41,7 +41,7 @@ export function SourceView({ file, ...pageProps }: SourceViewProps) {
   return (
     <View aria-hidden={file.conflict !== undefined} style={styles.view}>
       {isEditable && (
-        <EditToolbar status={status} onCommand={sendCommand} onToggleWrap={toggleWrap} />
+        <EditToolbar status={status} onCommand={sendCommand}  />
       )}
       <FileNotice file={file} />
       <Animated.View style={[styles.editor, keyboardStyle]}>
