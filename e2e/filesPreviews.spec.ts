@@ -47,7 +47,9 @@ test('a PDF draws Japanese text whose font is not embedded', async ({
   await openFiles('a.pdf');
 
   await expect(files.preview.getByText('請求書')).toBeAttached();
-  expect(await files.preview.locator('canvas').evaluate(countDarkPixels)).toBeGreaterThan(500);
+  expect(await files.preview.locator('.page canvas').evaluate(countDarkPixels)).toBeGreaterThan(
+    500,
+  );
 });
 
 test('a PDF renders only the pages near the viewport', async ({ project, files, openFiles }) => {
@@ -63,7 +65,7 @@ test('a PDF renders only the pages near the viewport', async ({ project, files, 
   await expect(files.preview.getByText('Sheet 200')).toBeAttached();
   await expect(files.preview.getByText('200 of 200')).toBeVisible();
   await expect(files.preview.getByLabel('Page 1', { exact: true })).toBeEmpty();
-  expect(await files.preview.locator('canvas').count()).toBeLessThan(6);
+  expect(await files.preview.locator('.page canvas').count()).toBeLessThan(6);
 });
 
 test('zooming a PDF draws its page again at a higher resolution', async ({
@@ -73,7 +75,7 @@ test('zooming a PDF draws its page again at a higher resolution', async ({
 }) => {
   project.writeFile('a.pdf', INVOICE_PDF);
   await openFiles('a.pdf');
-  const canvas = files.preview.locator('canvas').first();
+  const canvas = files.preview.locator('.page canvas').first();
   await expect(canvas).toHaveJSProperty('width', 358);
 
   await files.preview.getByRole('button', { name: 'Zoom in' }).click();

@@ -35,7 +35,9 @@ export function getImageUrl(bundle: MimeBundle): string | undefined {
 /** Kernels write one formula, with or without delimiters, or text that contains formulas. */
 function renderLatex(source: string): HTMLElement {
   const tex = OUTER_DELIMITERS.exec(source)?.[1] ?? source;
-  return tex.includes('$') ? renderMarkdown(source) : renderFormula({ source, tex, isDisplay: true });
+  return tex.includes('$')
+    ? renderMarkdown(source)
+    : renderFormula({ source, tex, isDisplay: true });
 }
 
 /** Renders the richest representation in `bundle` that works without scripts. */

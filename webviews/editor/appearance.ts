@@ -38,8 +38,10 @@ const theme = EditorView.theme({
     WebkitUserSelect: 'none',
   },
   '.cm-lineNumbers .cm-gutterElement': { padding: '0 8px 0 12px' },
-  '.cm-line::selection, .cm-line ::selection': { background: 'color-mix(in srgb, var(--link) 30%, transparent)' },
-'.cm-specialChar': { color: 'var(--danger)' },
+  '.cm-line::selection, .cm-line ::selection': {
+    background: 'color-mix(in srgb, var(--link) 30%, transparent)',
+  },
+  '.cm-specialChar': { color: 'var(--danger)' },
   '.revealed-line': { background: 'var(--selected)' },
 });
 

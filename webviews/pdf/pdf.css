@@ -53,3 +53,8 @@ body .zoom-content {
     scale(calc(1 / var(--min-font-size)));
   transform-origin: 0 0;
 }
+
+/* pdf.js appends this canvas to the body to measure text. */
+.hiddenCanvasElement {
+  display: none;
+}

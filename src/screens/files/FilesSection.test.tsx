@@ -1,15 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
+import { FakeWebViewHost } from '../../../dev/fakes/FakeWebViewHost';
 import { renderPairedApp } from '../../../dev/testing/renderApp';
 import type { SavedFile, SearchResults } from '../../api/generated';
 import { createDemoError } from '../../demo/DemoHost';
 import type { WebViewHostProps } from '../../platform/webViewHost';
-import { FakeWebViewHost } from '../../../dev/fakes/FakeWebViewHost';
 
 const MANIFEST = {
   url: '/files/content',
   params: { projectId: 'billing-api', path: 'pyproject.toml' },
 };
+
+// Jest's default window is wide enough for the side-by-side layout.
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
 async function openFiles() {
   const page = {} as Pick<WebViewHostProps, 'onMessage'>;

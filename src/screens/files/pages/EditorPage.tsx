@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -31,6 +32,8 @@ export function EditorPage({
   onStatus,
 }: EditorPageProps) {
   const quoteToAssistant = useQuoteToAssistant(projectId);
+  // A screen above this one may edit the same draft.
+  const isTextOwnedByPage = useIsFocused() && isEditable;
   const pageTextRef = useRef<string>(undefined);
 
   function sendOptions() {
@@ -43,12 +46,12 @@ export function EditorPage({
   }
 
   const synchronizePage = useEffectEvent(() => {
-    if (!isEditable && text !== pageTextRef.current) {
+    if (!isTextOwnedByPage && text !== pageTextRef.current) {
       sendText();
     }
   });
   const handleOptionChange = useEffectEvent(sendOptions);
-  useEffect(() => synchronizePage(), [text, isEditable]);
+  useEffect(() => synchronizePage(), [text, isTextOwnedByPage]);
   useEffect(() => handleOptionChange(), [isEditable, isWrapped, bottomInset]);
 
   function handleReady() {

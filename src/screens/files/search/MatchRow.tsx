@@ -27,7 +27,7 @@ export function MatchRow({ match, onPress }: { match: ContentMatch; onPress(): v
 
 const useStyles = createStyleHook(palette => ({
   row: {
-...createCardSurface(palette, RADII.button),
+    ...createCardSurface(palette, RADII.button),
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
@@ -36,7 +36,6 @@ const useStyles = createStyleHook(palette => ({
     marginBottom: 4,
     paddingRight: 10,
     paddingVertical: 4,
-    
   },
   lineNumber: { minWidth: 30, paddingLeft: 6, textAlign: 'right' },
   text: { flex: 1 },

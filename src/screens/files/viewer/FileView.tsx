@@ -43,10 +43,10 @@ type FileViewProps = FileLocation & {
 export function FileView({ projectId, path, line, Frame, onOpen }: FileViewProps) {
   const navigation = useNavigation();
   const [draft] = useFileDraft(projectId, path);
-  const isSourceRequested = hasSourceToggle(path) && (line !== undefined || draft !== undefined);
+  const isSourceRequested = hasSourceToggle(path) && line !== undefined;
   const [mode, setMode] = useState<Mode>(isSourceRequested ? 'source' : 'preview');
   const [downloadNumber, restartDownload] = useReducer((number: number) => number + 1, 0);
-  const previewKind = mode === 'preview' ? getPreviewKind(path) : undefined;
+  const previewKind = mode === 'preview' && draft === undefined ? getPreviewKind(path) : undefined;
   const downloadKind = previewKind === 'markdown' ? undefined : previewKind;
   const file = useTextFile(projectId, path, downloadKind === undefined);
   const confirmLeaving = useLeaveConfirmation(projectId, path);

@@ -40,9 +40,7 @@ export function SourceView({ file, ...pageProps }: SourceViewProps) {
 
   return (
     <View aria-hidden={file.conflict !== undefined} style={styles.view}>
-      {isEditable && (
-        <EditToolbar status={status} onCommand={sendCommand}  />
-      )}
+      {isEditable && <EditToolbar status={status} onCommand={sendCommand} />}
       <FileNotice file={file} />
       <Animated.View style={[styles.editor, keyboardStyle]}>
         <EditorPage

@@ -8,7 +8,7 @@ import { filesApi } from '../filesApi';
 import { selectDraft, useFileDraft } from '../useFileDraft';
 import { useWorktreeWatch } from '../../git/useWorktreeWatch';
 
-/** The version that editing started from. A draft from an earlier visit has no `text`. */
+/** The version that editing started from. A draft from another visit has no `text`. */
 type EditBase = { revision: string; text?: string };
 
 /** `hostFile` is the version that the user is shown, or null if the file was deleted. */
@@ -25,7 +25,8 @@ export function useTextFile(projectId: string, path: string, isNeeded: boolean) 
   const [saveFileContent] = filesApi.useSaveFileContentMutation();
   const [draft, storeDraft] = useFileDraft(projectId, path);
   // Pinned, so that a refetch never moves the base under the user's edits.
-  const [base, setBase] = useState<EditBase | undefined>(draft && { revision: draft.baseRevision });
+  const [pinnedBase, setPinnedBase] = useState<EditBase>();
+  const base: EditBase | undefined = pinnedBase ?? (draft && { revision: draft.baseRevision });
   const [conflict, setConflict] = useState<Conflict>();
   const [saveState, setSaveState] = useState<{ isSaving?: boolean; error?: unknown }>({});
   // The last copy stays readable offline, but not after the host has refused the file.
@@ -43,7 +44,7 @@ export function useTextFile(projectId: string, path: string, isNeeded: boolean) 
 
   function discardEdits() {
     storeDraft(undefined);
-    setBase(undefined);
+    setPinnedBase(undefined);
     setConflict(undefined);
     setSaveState({});
   }
@@ -66,7 +67,7 @@ export function useTextFile(projectId: string, path: string, isNeeded: boolean) 
       discardEdits();
     } else {
       // The user kept typing during the request.
-      setBase({ revision: saved.revision, text });
+      setPinnedBase({ revision: saved.revision, text });
       storeDraft({ text: newestText, baseRevision: saved.revision });
       setConflict(undefined);
     }
@@ -107,7 +108,7 @@ export function useTextFile(projectId: string, path: string, isNeeded: boolean) 
     saveError: saveState.error,
     conflict,
     refreshFile,
-    startEditing: () => setBase(content),
+    startEditing: () => setPinnedBase(content),
     changeText,
     discardEdits,
     saveDraft,
