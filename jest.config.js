@@ -20,12 +20,25 @@ const ESM_PACKAGES = [
   'is-(alphanumerical|alphabetical|decimal|hexadecimal)',
 ];
 
-module.exports = {
+const PROJECT_CONFIG = {
   preset: '@react-native/jest-preset',
   roots: ['src'],
   resolver: 'react-native-reanimated/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['./dev/testing/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+};
+
+module.exports = {
   testTimeout: 60_000,
+  projects: [
+    { ...PROJECT_CONFIG, displayName: 'ios', globals: { EXPECTED_PLATFORM: 'ios' } },
+    {
+      ...PROJECT_CONFIG,
+      displayName: 'android',
+      globals: { EXPECTED_PLATFORM: 'android' },
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['**/src/App.test.tsx'],
+    },
+  ],
 };
