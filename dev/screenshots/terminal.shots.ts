@@ -8,8 +8,7 @@ test('terminal in the demo', async ({ app, capture }) => {
   await app.selectTab(/^claude-1/);
   await expect(terminal.rows).toContainText('Run this command?');
   await capture('terminal-agent');
-  const { x, y } = await terminal.locateRow('Run this command?');
-  await app.page.touchscreen.tap(x, y);
+  await terminal.selectWord('Run this command?');
   await terminal.tapKeys('Ctrl');
   await capture('terminal-selection');
   await app.tap('Close claude-1');
@@ -30,6 +29,13 @@ test('terminal with a host', async ({ app, host, project, capture }) => {
   await terminal.openKeyboard();
   await terminal.composeText('한', '한글');
   await capture('terminal-vim');
+  await terminal.field.blur();
+  const { width, height } = app.page.viewportSize()!;
+  await app.page.setViewportSize({ width: height, height: width });
+  await capture('terminal-rotated');
+  await app.page.setViewportSize({ width, height });
+  await host.runTmux('resize-window', '-t', `=main-${project.id}:`, '-x', '100', '-y', '30');
+  await capture('terminal-other-size');
   await host.stop();
   await expect(app.getText(/^Offline/)).toBeVisible();
   await capture('terminal-offline');

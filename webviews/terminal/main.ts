@@ -19,6 +19,7 @@ const selection = new TouchSelection(terminal, layout);
 const scroller = new TerminalScroller(terminal, layout, data => send({ type: 'input', data }));
 const lastReports = new Map<string, string>();
 let resizeTimer = 0;
+let hasFontSize = false;
 
 const send = connectPage<ToPage, FromPage>({
   onMessage: handleMessage,
@@ -55,7 +56,7 @@ function scheduleSizeReport(): void {
   clearTimeout(resizeTimer);
   resizeTimer = window.setTimeout(() => {
     // A hidden page has no size, and its pane keeps the last one.
-    if (container.clientWidth > 0) {
+    if (hasFontSize && container.clientWidth > 0) {
       reportChange({ type: 'size', size: layout.measureAvailableSize() });
     }
   }, RESIZE_DELAY_MS);
@@ -92,6 +93,8 @@ function handleMessage(message: ToPage): void {
     case 'configure':
       terminal.options.fontSize = message.fontSize;
       terminal.options.screenReaderMode = message.hasScreenReader;
+      hasFontSize = true;
+      scheduleSizeReport();
       break;
     case 'scrollToBottom':
       terminal.scrollToBottom();

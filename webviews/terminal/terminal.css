@@ -26,3 +26,11 @@ body {
 .xterm .xterm-viewport {
   display: none;
 }
+
+/* The default scroll bar is made for a mouse, and would cover two columns. */
+.xterm .scrollbar.vertical .slider {
+  left: auto !important;
+  right: 0;
+  width: 3px !important;
+  border-radius: 2px;
+}

@@ -8,7 +8,8 @@ from tests.terminal.viewer import PROMPT, Viewer
 
 @pytest.fixture(autouse=True)
 def shell_profile(environment):
-    Path(environment["HOME"], ".bash_profile").write_text(f"PS1='{PROMPT}'\n")
+    # An interactive shell ignores SIGTERM, which would delay each teardown.
+    Path(environment["HOME"], ".bash_profile").write_text(f"PS1='{PROMPT}'\ntrap exit TERM\n")
 
 
 @pytest.fixture

@@ -6,7 +6,7 @@ import { KeyButton, type KeyDefinition } from './KeyButton';
 import { type ArrowDirection, ENTER, ESCAPE } from './keyEncoding';
 import type { TerminalInput } from './useTerminalInput';
 
-const SINGLE_ROW_WIDTH = 660;
+const SINGLE_ROW_WIDTH = 620;
 const ARROW_ICONS = {
   up: 'arrow-up',
   down: 'arrow-down',
