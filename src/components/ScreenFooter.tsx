@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AssistantButton } from '../assistant/AssistantButton';
-import { useFooterClearance, useFooterOffset } from '../hooks/useLayout';
+import { useFooterOffset } from '../hooks/useLayout';
 import { FOOTER_HEIGHT, GUTTER } from '../theme/measures';
 import { EdgeFade } from './EdgeFade';
 
@@ -10,11 +10,10 @@ const MAX_CONTROLS_WIDTH = 480;
 
 /** The row of controls that floats over the bottom of a screen. It ends with the cat button. */
 export function ScreenFooter({ children }: { children?: ReactNode }) {
-  const clearance = useFooterClearance();
   const bottom = useFooterOffset();
   return (
     <>
-      {children ? <EdgeFade edge="bottom" height={clearance + 8} /> : null}
+      {children ? <EdgeFade edge="bottom" height={bottom + FOOTER_HEIGHT + 8} /> : null}
       <View style={[styles.footer, { bottom }]}>
         <View style={[styles.row, children ? styles.controls : null]}>
           {children}
