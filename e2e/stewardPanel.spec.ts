@@ -27,6 +27,18 @@ test('the sheet stays between 30% and 95%, and its height survives a restart', a
   await expect.poll(getRatio).toBeCloseTo(0.5, 1);
 });
 
+test('a low sheet grows to fit a long question', async ({ app }) => {
+  const steward = new StewardDriver(app);
+  await app.openDemoBoard();
+  await steward.open();
+  await steward.dragHeader({ x: 0, y: 340 });
+
+  await app.getField('Question').fill('One line\n'.repeat(10));
+
+  await expect(app.getField('Question')).toBeInViewport({ ratio: 1 });
+  await expect.poll(async () => (await steward.getBox()).height).toBeGreaterThan(235);
+});
+
 test('dragging the sheet to the bottom closes it', async ({ app }) => {
   const steward = new StewardDriver(app);
   await app.openDemoBoard();

@@ -14,10 +14,9 @@ export function StewardIntroduction() {
       <View style={styles.texts}>
         <AppText variant="heading">Ask about any project, from any screen</AppText>
         <AppText color="mutedText">
-          The steward answers questions such as “Why is this stuck?” from the cards, logs and
-          commits on your computer. Show it a photo, quote some code, or turn an answer into a card.
+          The steward explains what is stuck and why, from the cards, logs and commits on your
+          computer. It never changes them.
         </AppText>
-        <AppText color="mutedText">It can read your projects, and never changes them.</AppText>
       </View>
       <Button
         label="Pair a computer"

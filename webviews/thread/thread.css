@@ -81,7 +81,7 @@ button:active {
 .pill .face {
   min-height: 34px;
   padding: 0 14px;
-  border: 1px solid var(--border);
+  border: 1px solid var(--selected);
   border-radius: 2em;
   font-size: 0.8125rem;
   font-weight: 600;

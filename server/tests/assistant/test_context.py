@@ -77,3 +77,27 @@ def test_follow_ups_are_included(codex_steward, model_server):
     codex_steward.ask_question("Why?")
 
     assert "Where is the key?\n  Its answer: It is in the team vault." in get_prompt(model_server)
+
+
+def test_diff_of_the_open_file_is_included(codex_steward, model_server, project_directory, run_git):
+    (project_directory / "tax.py").write_text("rate = 1\n")
+    run_git("add", ".")
+    run_git("commit", "--message", "Add the rate")
+    (project_directory / "tax.py").write_text("rate = 2\n")
+
+    codex_steward.ask_question("What changed?", focus={"path": "tax.py"})
+
+    assert "  -rate = 1\n  +rate = 2" in get_prompt(model_server)
+
+
+def test_diff_of_the_open_commit_is_truncated(
+    codex_steward, model_server, project_directory, run_git
+):
+    (project_directory / "rates.py").write_text("first = 1\n" + "rate = 1\n" * 5000 + "last = 1\n")
+    run_git("add", ".")
+    run_git("commit", "--message", "Add the rates")
+
+    codex_steward.ask_question("Explain", focus={"commitHash": run_git("rev-parse", "HEAD")})
+
+    assert "+first = 1" in get_prompt(model_server)
+    assert "+last = 1" not in get_prompt(model_server)

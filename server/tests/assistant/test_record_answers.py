@@ -115,6 +115,15 @@ def test_keyword_matches(steward, title, description, question):
     assert list_references(steward.ask_question(question)) == [card["id"]]
 
 
+def test_match_in_another_state_does_not_hide_the_blocked_card(steward):
+    done_id = steward.add_ended_card("Cache the build", CardAction.FINISH, "Done.")
+    blocked_id = steward.add_ended_card("Upgrade the payments client")
+
+    answer = steward.ask_question("Why is the build stuck?")
+
+    assert list_references(answer) == [done_id, blocked_id]
+
+
 def test_unanswerable_question_says_so(steward):
     steward.add_ended_card("Upgrade the payments client")
 

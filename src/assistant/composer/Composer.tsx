@@ -11,6 +11,7 @@ import { GUTTER, TOUCH_TARGET } from '../../theme/measures';
 import { createFloatingSurface } from '../../theme/surfaces';
 import { createStyleHook, usePalette } from '../../theme/useTheme';
 import type { AssistantFocus } from '../AssistantContext';
+import { usePanel } from '../panel/PanelContext';
 import { draftValue, selectAnsweringId } from '../thread/threadState';
 import { useThreadController } from '../thread/useThreadController';
 import { DraftAttachments } from './DraftAttachments';
@@ -37,7 +38,7 @@ export function Composer({ projectName, focus }: { projectName: string; focus: A
     controller.stopAnswer(answerId).catch(error => showToast(describeError(error)));
 
   return (
-    <View style={styles.composer}>
+    <View onLayout={usePanel().onComposerLayout} style={styles.composer}>
       {draft.quotes.length + draft.photos.length > 0 && (
         <DraftAttachments draft={draft} onChange={changes => controller.updateDraft(changes)} />
       )}

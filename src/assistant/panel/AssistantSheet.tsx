@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, type LayoutChangeEvent, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -12,7 +12,7 @@ import { useStoredValue } from '../../store/hooks';
 import { RADII, SPRINGS } from '../../theme/measures';
 import { createStyleHook } from '../../theme/useTheme';
 import { useAssistantControls } from '../AssistantContext';
-import { HeaderGestureContext, type PanelProps } from './PanelContext';
+import { PanelContext, type PanelProps } from './PanelContext';
 import { clampValue, MAX_SHEET_RATIO, MIN_SHEET_RATIO } from './panelGeometry';
 
 const DEFAULT_RATIO = 0.72;
@@ -21,8 +21,7 @@ const CLOSE_RATIO = 0.18;
 const ACCESSIBILITY_STEP = 0.15;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const KEYBOARD_GAP = 8;
-/** Room for the header and the composer, which 30% of a phone in landscape lacks. */
-const MIN_HEIGHT = 150;
+const HEADER_HEIGHT = 72;
 
 export function AssistantSheet({ area, openProgress, children }: PanelProps) {
   const styles = useStyles();
@@ -33,12 +32,15 @@ export function AssistantSheet({ area, openProgress, children }: PanelProps) {
   const [storedRatio, storeRatio] = useStoredValue('device', 'stewardSheetRatio', DEFAULT_RATIO);
   const ratio = useSharedValue(storedRatio);
   const dragStartRatio = useSharedValue(0);
+  const composerHeight = useSharedValue(0);
   useEffect(() => ratio.set(withSpring(storedRatio, SPRINGS.sheet)), [ratio, storedRatio]);
   useBackButton(closeAssistant);
 
   const settleAt = (nextRatio: number) =>
     storeRatio(clampValue(nextRatio, MIN_SHEET_RATIO, MAX_SHEET_RATIO));
   const dismissKeyboard = () => Keyboard.dismiss();
+  const onComposerLayout = (event: LayoutChangeEvent) =>
+    composerHeight.set(event.nativeEvent.layout.height);
   const areaHeight = area.height;
   const gesture = Gesture.Pan()
     .onStart(() => {
@@ -62,7 +64,8 @@ export function AssistantSheet({ area, openProgress, children }: PanelProps) {
   const sheetStyle = useAnimatedStyle(() => {
     // The sheet rises with the keyboard until it meets the status bar, and then shrinks.
     const paddingBottom = Math.max(bottomPadding, KEYBOARD_GAP - keyboardOffset.get());
-    const restingHeight = Math.max(Math.max(ratio.get(), MIN_SHEET_RATIO) * areaHeight, MIN_HEIGHT);
+    const minHeight = HEADER_HEIGHT + composerHeight.get() + bottomPadding;
+    const restingHeight = Math.max(Math.max(ratio.get(), MIN_SHEET_RATIO) * areaHeight, minHeight);
     const maxHeight = Math.min(MAX_SHEET_RATIO * areaHeight, areaHeight - top);
     const height = Math.min(restingHeight + paddingBottom - bottomPadding, maxHeight);
     const overdrag = Math.max(MIN_SHEET_RATIO - ratio.get(), 0) * areaHeight;
@@ -92,7 +95,9 @@ export function AssistantSheet({ area, openProgress, children }: PanelProps) {
           }
           style={styles.grabber}
         />
-        <HeaderGestureContext.Provider value={gesture}>{children}</HeaderGestureContext.Provider>
+        <PanelContext.Provider value={{ headerGesture: gesture, onComposerLayout }}>
+          {children}
+        </PanelContext.Provider>
       </Animated.View>
     </>
   );

@@ -11,7 +11,7 @@ import { useStoredValue } from '../../store/hooks';
 import { GUTTER, RADII, TOUCH_TARGET } from '../../theme/measures';
 import { createStyleHook } from '../../theme/useTheme';
 import { useAssistantControls } from '../AssistantContext';
-import { HeaderGestureContext, type PanelProps } from './PanelContext';
+import { PanelContext, type PanelProps } from './PanelContext';
 import { fitFrame, type Frame, resizeFrame } from './panelGeometry';
 
 const DEFAULT_SIZE = { width: 400, height: 500 };
@@ -47,9 +47,15 @@ export function AssistantWindow({ area, openProgress, children }: PanelProps) {
   const bounds = { x, y, width, height: area.height - y - insets.bottom - SCREEN_MARGIN };
   const bottomInset = insets.bottom;
 
+  const getShownFrame = () => {
+    'worklet';
+    const coveredHeight = Math.max(-keyboardOffset.get() - bottomInset, 0);
+    return fitFrame(frame.get(), { ...bounds, height: bounds.height - coveredHeight });
+  };
+
   const createDragGesture = (changeFrame: FrameChange) =>
     Gesture.Pan()
-      .onStart(() => dragStartFrame.set(fitFrame(frame.get(), bounds)))
+      .onStart(() => dragStartFrame.set({ ...fitFrame(frame.get(), bounds), y: getShownFrame().y }))
       .onUpdate(event => {
         const translation = { x: event.translationX, y: event.translationY };
         frame.set(fitFrame(changeFrame(dragStartFrame.get(), translation), bounds));
@@ -62,8 +68,7 @@ export function AssistantWindow({ area, openProgress, children }: PanelProps) {
   });
 
   const frameStyle = useAnimatedStyle(() => {
-    const coveredHeight = Math.max(-keyboardOffset.get() - bottomInset, 0);
-    const shown = fitFrame(frame.get(), { ...bounds, height: bounds.height - coveredHeight });
+    const shown = getShownFrame();
     return {
       width: shown.width + HANDLE_OVERHANG * 2,
       height: shown.height + HANDLE_OVERHANG * 2,
@@ -78,9 +83,9 @@ export function AssistantWindow({ area, openProgress, children }: PanelProps) {
   return (
     <Animated.View style={[styles.frame, frameStyle]}>
       <View role="dialog" aria-label="Steward" style={styles.window}>
-        <HeaderGestureContext.Provider value={moveGesture}>
+        <PanelContext.Provider value={{ headerGesture: moveGesture }}>
           {children}
-        </HeaderGestureContext.Provider>
+        </PanelContext.Provider>
         <View style={styles.grip} />
       </View>
       {RESIZE_HANDLES.map(handle => (

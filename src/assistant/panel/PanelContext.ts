@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import type { PanGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
@@ -12,6 +13,11 @@ export type PanelProps = {
   children: ReactNode;
 };
 
-/** The gesture that the header carries: it resizes the sheet or moves the window. */
-export const [HeaderGestureContext, useHeaderGesture] =
-  createRequiredContext<PanGesture>('HeaderGestureContext');
+type PanelControls = {
+  /** Resizes the sheet or moves the window. */
+  headerGesture: PanGesture;
+  /** Lets a low sheet grow with the composer's lines and attachments. */
+  onComposerLayout?(event: LayoutChangeEvent): void;
+};
+
+export const [PanelContext, usePanel] = createRequiredContext<PanelControls>('PanelContext');

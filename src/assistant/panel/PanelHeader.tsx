@@ -7,14 +7,14 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { BAR_FONT_SCALE_LIMIT, GUTTER, TOUCH_TARGET } from '../../theme/measures';
 import { useAssistantControls } from '../AssistantContext';
-import { useHeaderGesture } from './PanelContext';
+import { usePanel } from './PanelContext';
 
 type PanelHeaderProps = { subtitle?: string; onChangeProject?(): void };
 
 export function PanelHeader({ subtitle, onChangeProject }: PanelHeaderProps) {
   const { closeAssistant } = useAssistantControls();
   return (
-    <GestureDetector gesture={useHeaderGesture()}>
+    <GestureDetector gesture={usePanel().headerGesture}>
       <View style={styles.header}>
         <CatMark size={28} />
         <View style={styles.texts}>

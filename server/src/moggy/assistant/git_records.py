@@ -7,12 +7,15 @@ from pathlib import Path
 
 from moggy.assistant.schemas import ScreenFocus
 from moggy.errors import MoggyError
+from moggy.git.changed_files import Comparison, compare_with_parent, run_diff
 from moggy.git.history import list_commits, read_commit_detail
 from moggy.git.repository import Repository, open_repository
 from moggy.git.schemas import Commit, CommitDetail, GitStatus
 from moggy.git.status import read_status
 
 MAX_MATCHING_COMMIT_COUNT = 5
+MAX_PATCH_BYTES = 6_000
+_UNCOMMITTED = Comparison(("diff", "HEAD"))
 
 
 @dataclass(frozen=True)
@@ -23,6 +26,8 @@ class GitRecords:
     recent_commits: list[Commit] = field(default_factory=list)
     matching_commits: list[Commit] = field(default_factory=list)
     focused_commit: CommitDetail | None = None
+    # The start of the open commit's diff, or of the open file's uncommitted diff.
+    focused_patch: str = ""
 
     def list_commits(self) -> list[Commit]:
         """Return each commit once, the most relevant first."""
@@ -51,6 +56,7 @@ def read_git_records(
         recent_commits=recent_commits,
         matching_commits=matching_commits[:MAX_MATCHING_COMMIT_COUNT],
         focused_commit=_find_commit(repository, focus.commit_hash),
+        focused_patch=_read_patch(repository, focus),
     )
 
 
@@ -59,3 +65,16 @@ def _find_commit(repository: Repository, commit_hash: str | None) -> CommitDetai
     with suppress(MoggyError):
         return read_commit_detail(repository, commit_hash) if commit_hash else None
     return None
+
+
+def _read_patch(repository: Repository, focus: ScreenFocus) -> str:
+    """Claude Code gets no shell for a question, so it cannot run `git diff` itself."""
+    if not (focus.commit_hash or focus.path):
+        return ""
+    comparison = compare_with_parent(focus.commit_hash) if focus.commit_hash else _UNCOMMITTED
+    try:
+        paths = [repository.get_repository_path(focus.path)] if focus.path else []
+        output = run_diff(repository, comparison, ["--patch"], paths, MAX_PATCH_BYTES)
+    except MoggyError:
+        return ""
+    return output.stdout[:MAX_PATCH_BYTES].decode(errors="replace")

@@ -46,6 +46,7 @@ def build_prompt(
     sections = {
         "Project": f"{project.name}: {counts}. It is now {_format_time(get_current_time())}.",
         'On the user\'s screen, which "this" refers to': _describe_screen(records),
+        "The start of its diff": indent(records.git.focused_patch, "  "),
         "Cards, the most relevant first": _join_within(card_entries, CARD_BUDGET),
         "Git status": _join_within(_describe_status(records.git), STATUS_BUDGET),
         "Commits": _join_within(commit_entries, COMMIT_BUDGET),

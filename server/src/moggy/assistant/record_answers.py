@@ -16,12 +16,13 @@ _STATE_PATTERNS = {
 }
 _CHANGE_PATTERN = r"chang\w+|commits?|committed|uncommitted|diff|branch|git"
 _OVERVIEW_PATTERN = r"status|overview|summar\w+|going|happened|(?<!in )progress|catch me up"
-_FOCUS_PATTERN = r"this|it|here"
+_FOCUS_PATTERN = r"this(?! (?:project|repo|board|week|morning))|it|here"
 
 NO_ANSWER_TEXT = (
     "The records don’t hold the answer to that. From them I can tell you what is blocked and why, "
     "what is running, what finished and what changed, and find cards and commits by keyword."
 )
+NO_MATCH_TEXT = "No card or recent commit matches the other words of your question."
 NO_PHOTOS_TEXT = "I can’t see photos without an agent such as Claude Code or Codex."
 NO_CODE_TEXT = "I can’t interpret code without an agent such as Claude Code or Codex."
 
@@ -51,16 +52,20 @@ def _write_requested_records(writer: RecordWriter, text: str, records: ProjectRe
     states = [state for state, pattern in _STATE_PATTERNS.items() if _has_word(pattern, text)]
     asks_for_changes = _has_word(_CHANGE_PATTERN, text)
     asks_for_overview = _has_word(_OVERVIEW_PATTERN, text)
-    has_matches = records.cards.matching_cards or records.git.matching_commits
-    if has_matches:
-        # "Is the rounding fix done?" is about one card, whichever state it is in.
-        writer.write_matches(is_only_related=not (states or asks_for_changes or asks_for_overview))
+    is_recognized = bool(states) or asks_for_changes or asks_for_overview
+    matching_cards = records.cards.matching_cards
+    if matching_cards or records.git.matching_commits:
+        writer.write_matches(is_only_related=not is_recognized)
+        # "Why is the build stuck?" may match a finished card while another one is blocked.
+        is_blocked_card_matched = any(card.state is CardState.BLOCKED for card in matching_cards)
+        if CardState.BLOCKED in states and not is_blocked_card_matched:
+            writer.write_state(CardState.BLOCKED)
         return
-    if records.search_terms and (states or asks_for_changes or asks_for_overview):
-        writer.write_missing_match()
     for state in states:
         writer.write_state(state)
     if asks_for_changes:
         writer.write_changes()
     if asks_for_overview and not (states or asks_for_changes):
         writer.write_overview()
+    if is_recognized and records.search_terms:
+        writer.paragraphs.append(NO_MATCH_TEXT)

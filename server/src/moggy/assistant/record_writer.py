@@ -100,9 +100,6 @@ class RecordWriter:
             self.paragraphs.append("Matching commits:")
             self._write_commits(commits)
 
-    def write_missing_match(self) -> None:
-        self.paragraphs.append("No card or recent commit mentions that. In the whole project:")
-
     def _write_git_problem(self) -> None:
         problem = escape_text(self._records.git.problem or "")
         self.paragraphs.append(f"The records don’t say what changed. {problem}")
