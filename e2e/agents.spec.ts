@@ -20,12 +20,12 @@ test('a follow-up is answered on the card, which stays blocked', async ({ app })
 
 test('a redispatch note joins the history of the finished card', async ({ app }) => {
   await app.tap('Add a note for the redispatch');
-  await app.getField('Note for the agent').fill('Use the recorded responses');
+  await app.getField('Note for the agent').fill('The key is set now');
 
   await app.tap('Redispatch with note');
 
   await expect(app.getText(/Made the change and added it/).first()).toBeVisible();
-  await expect(app.getText('Use the recorded responses')).toBeVisible();
+  await expect(app.getText('The key is set now')).toBeVisible();
 });
 
 test('the agent of a card opens its pane, and Back returns to the card', async ({ app }) => {

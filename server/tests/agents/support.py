@@ -86,6 +86,18 @@ class Board:
         wait_until(lambda: text in (self.get_card(card)["waitingReason"] or ""))
         return self.get_card(card)
 
+    def get_follow_up_list(self, card):
+        return self.host.client.get(f"/cards/{card['id']}/follow-ups").raise_for_status().json()
+
+    def wait_for_follow_up(self, card):
+        """Return the card's last follow-up once it is answered or has failed."""
+        wait_until(lambda: self.get_follow_up_list(card)["followUps"][-1]["status"] != "answering")
+        return self.get_follow_up_list(card)["followUps"][-1]
+
+    def resize_pane(self, card, column_count):
+        target = f"={self.get_run(card).session_name}:"
+        self.tmux.run_command("resize-window", "-t", target, "-x", str(column_count))
+
     def press_key(self, card, *keys):
         self.tmux.run_command("send-keys", "-t", f"={self.get_run(card).session_name}:", *keys)
 

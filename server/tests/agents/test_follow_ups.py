@@ -47,15 +47,6 @@ def post_question(board, card, question="Which key?"):
     return board.host.post_action(card, "follow-up", question=question)
 
 
-def get_follow_up_list(board, card):
-    return board.host.client.get(f"/cards/{card['id']}/follow-ups").raise_for_status().json()
-
-
-def wait_for_result(board, card):
-    wait_until(lambda: get_follow_up_list(board, card)["followUps"][-1]["status"] != "answering")
-    return get_follow_up_list(board, card)["followUps"][-1]
-
-
 def test_read_only_fork_answers_after_the_agent_is_gone(
     built_in_driver, start_board, model_server, project_directory
 ):
@@ -79,7 +70,7 @@ def test_read_only_fork_answers_after_the_agent_is_gone(
 
     post_question(board, card).raise_for_status()
 
-    follow_up = wait_for_result(board, card)
+    follow_up = board.wait_for_follow_up(card)
     assert (follow_up["answer"], follow_up["responderName"]) == ("The test key.", "agent-1")
     assert "I am stuck." in model_server.requests[-1].text
     assert len(board.host.client.get("/projects").json()["attentionCards"]) == 1
@@ -93,7 +84,7 @@ def test_card_without_a_conversation_is_answered_from_its_records(board, card, m
 
     post_question(board, card)
 
-    follow_up = wait_for_result(board, card)
+    follow_up = board.wait_for_follow_up(card)
     assert (follow_up["answer"], follow_up["isFromRecords"]) == ("TEST_KEY.", True)
     records = ("Round half up.", "No key", "KeyError: TEST_KEY", "Which key?")
     assert all(record in model_server.requests[0].text for record in records)
@@ -111,7 +102,7 @@ def test_answer_is_announced_on_the_event_socket(board, card, model_server):
 def test_redispatch_passes_the_exchange_to_the_agent(board, card, model_server):
     model_server.add_steps(Say("TEST_KEY."))
     post_question(board, card)
-    wait_for_result(board, card)
+    board.wait_for_follow_up(card)
 
     board.apply_action(card, "redispatch")
 
@@ -122,14 +113,14 @@ def test_redispatch_passes_the_exchange_to_the_agent(board, card, model_server):
 def test_failed_question_is_retried_in_place(board, card, model_server):
     model_server.add_steps(Failure("Overloaded"))
     post_question(board, card)
-    failed_follow_up = wait_for_result(board, card)
+    failed_follow_up = board.wait_for_follow_up(card)
     assert failed_follow_up["failureReason"].endswith("Overloaded")
     model_server.add_steps(Say("TEST_KEY."))
 
     board.host.client.post(f"/follow-ups/{failed_follow_up['id']}/retry").raise_for_status()
 
     expected_changes = {"status": "answered", "answer": "TEST_KEY.", "failureReason": None}
-    assert wait_for_result(board, card) == failed_follow_up | expected_changes
+    assert board.wait_for_follow_up(card) == failed_follow_up | expected_changes
 
 
 def test_question_interrupted_by_a_restart_fails(board, card, model_server, start_records_board):
@@ -137,7 +128,7 @@ def test_question_interrupted_by_a_restart_fails(board, card, model_server, star
     post_question(board, card)
     board.host.stop()
 
-    follow_up = wait_for_result(start_records_board(), card)
+    follow_up = start_records_board().wait_for_follow_up(card)
 
     assert (follow_up["status"], follow_up["question"]) == ("failed", "Which key?")
 
@@ -156,7 +147,7 @@ def test_follow_up_is_unavailable_without_a_built_in_cli(start_board):
     response = post_question(board, card)
 
     assert (response.status_code, response.json()["code"]) == (503, "follow_up_unavailable")
-    assert "neither is installed" in get_follow_up_list(board, card)["unavailableReason"]
+    assert "neither is installed" in board.get_follow_up_list(card)["unavailableReason"]
 
 
 def test_only_a_blocked_card_takes_a_follow_up(board):

@@ -84,7 +84,7 @@ test('an unavailable follow-up says why and offers a note', async () => {
   expect(await screen.findByLabelText('Note for the agent')).toBeOnTheScreen();
 });
 
-test('Redispatch in the footer sends the note that is on the screen', async () => {
+test('Redispatch sends a note that was written on an earlier visit', async () => {
   const { host, tap, user } = await openBlockedCard();
   const notes: RedispatchRequest['note'][] = [];
   host.addRoute<{}, RedispatchRequest>('POST', '/cards/:cardId/redispatch', ({ body }) => {
@@ -93,6 +93,8 @@ test('Redispatch in the footer sends the note that is on the screen', async () =
   });
   await tap('Add a note for the redispatch');
   await user.paste(screen.getByLabelText('Note for the agent'), 'Use the recordings ');
+  await tap('Back');
+  await tap(/Upgrade the payments client/);
 
   await tap('Redispatch');
 

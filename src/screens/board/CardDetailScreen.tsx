@@ -71,7 +71,15 @@ function CardContent({ card }: { card: CardRead }) {
   const openPane = useOpenAgentPane(card);
   const hasRun = card.attemptCount > 0;
   const isBlocked = card.state === 'blocked';
-  const proposalButtons = card.state === 'proposed' && <CardButtons card={card} size="large" />;
+
+  function renderButtons() {
+    if (isBlocked) {
+      // A form that is being edited has its own buttons, which these would cover.
+      return !blockedCard.isEditing && <BlockedCardButtons blockedCard={blockedCard} />;
+    }
+    return card.state === 'proposed' && <CardButtons card={card} size="large" />;
+  }
+
   return (
     <>
       <ScrollContent>
@@ -95,9 +103,7 @@ function CardContent({ card }: { card: CardRead }) {
         {hasRun && <CardLog card={card} />}
         <CardHistory card={card} />
       </ScrollContent>
-      <ScreenFooter>
-        {isBlocked ? <BlockedCardButtons blockedCard={blockedCard} /> : proposalButtons}
-      </ScreenFooter>
+      <ScreenFooter>{renderButtons()}</ScreenFooter>
     </>
   );
 }

@@ -37,6 +37,13 @@ export function useBlockedCard(card: CardRead) {
     }
   }
 
-  const isRedispatching = pendingAction === 'redispatch';
-  return { followUps, questionDraft, noteDraft, startQuestion, redispatchCard, isRedispatching };
+  return {
+    followUps,
+    questionDraft,
+    noteDraft,
+    isEditing: questionDraft.wasOpened || noteDraft.wasOpened,
+    isRedispatching: pendingAction === 'redispatch',
+    startQuestion,
+    redispatchCard,
+  };
 }
