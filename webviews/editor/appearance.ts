@@ -29,7 +29,10 @@ const theme = EditorView.theme({
   '&.cm-focused': { outline: 'none' },
   '.cm-scroller': { fontFamily: 'Menlo, monospace', lineHeight: '1.67' },
   '.cm-content': { padding: '10px 0 var(--bottomInset)', caretColor: 'var(--link)' },
-  '.cm-line': { padding: '0 12px 0 4px' },
+  '.cm-line': {
+    padding: '0 12px 0 calc(4px + var(--indent, 0px))',
+    textIndent: 'calc(-1 * var(--indent, 0px))',
+  },
   '.cm-gutters': {
     border: 'none',
     background: 'var(--codeBackground)',

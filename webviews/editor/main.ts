@@ -30,6 +30,7 @@ import type {
 } from '../../src/screens/files/pages/pageMessages';
 import { connectPage } from '../bridge';
 import { appearance } from './appearance';
+import { hangingIndent } from './hangingIndent';
 import { createFileState, getFileText } from './lineEndings';
 import { revealedLineField, revealLine } from './revealLine';
 
@@ -110,7 +111,7 @@ function configureEditor({ isEditable, isWrapped, bottomInset }: EditorOptions):
     EditorView.editable.of(isEditable),
     EditorState.readOnly.of(!isEditable),
     EditorView.scrollMargins.of(() => ({ bottom: 48 })),
-    isWrapped ? EditorView.lineWrapping : [],
+    isWrapped ? [EditorView.lineWrapping, hangingIndent] : [],
   ];
   view.dispatch({ effects: optionCompartment.reconfigure(optionExtensions) });
 }

@@ -7,12 +7,17 @@ import 'katex/dist/katex.min.css';
 
 import katex from 'katex';
 
+import { createElement } from '../dom';
+
 export type Formula = {
   /** The original text, with its delimiters. */
   source: string;
   tex: string;
   isDisplay: boolean;
 };
+
+/** A shorter formula always fits, and thousands of scroll containers would slow the page down. */
+const MAX_SHORT_TEX_LENGTH = 16;
 
 const ESCAPE = String.raw`\\[^]`;
 const PARAGRAPH_CHARACTER = String.raw`(?:(?!\n[ \t>]*\n)[^\\])`;
@@ -73,8 +78,8 @@ export function extractFormulas(text: string, formulas: Formula[]): string {
 
 /** Returns the typeset formula, or its source if KaTeX rejects it. */
 export function renderFormula({ source, tex, isDisplay }: Formula): HTMLElement {
-  const element = document.createElement('span');
-  element.className = isDisplay ? 'formula display' : 'formula';
+  const element = createElement('span', isDisplay ? 'formula display' : 'formula');
+  element.classList.toggle('scrollable', isDisplay || tex.length > MAX_SHORT_TEX_LENGTH);
   try {
     element.innerHTML = katex.renderToString(tex, {
       displayMode: isDisplay,

@@ -4,6 +4,8 @@ import jsx from 'refractor/jsx';
 import toml from 'refractor/toml';
 import tsx from 'refractor/tsx';
 
+import { createElement } from '../dom';
+
 type SyntaxNode = ReturnType<typeof refractor.highlight>['children'][number];
 
 /** Longer code stays plain, because highlighting blocks the page. */
@@ -15,10 +17,8 @@ function createNode(node: SyntaxNode): Node {
   if (node.type !== 'element') {
     return new Text(node.type === 'text' ? node.value : '');
   }
-  const span = document.createElement('span');
-  span.className = (node.properties.className as string[]).join(' ');
-  span.append(...node.children.map(createNode));
-  return span;
+  const className = (node.properties.className as string[]).join(' ');
+  return createElement('span', className, ...node.children.map(createNode));
 }
 
 /** Colours the text of `element`. It stays plain when `language` is not registered. */

@@ -85,9 +85,25 @@
   height: auto;
   border-radius: 6px;
 }
+/* It keeps a box, so that a page can observe when it nears the viewport. */
 .markdown img:not([src]) {
+  display: inline-block;
+  width: 0;
+  height: 0;
+  visibility: hidden;
+}
+.markdown .image-label {
+  padding: 0.15em 0.5em;
+  border: 1px solid var(--border);
+  border-radius: 6px;
   color: var(--mutedText);
-  font-size: 0.875em;
+  font-size: 0.8125em;
+}
+.markdown a .image-label {
+  color: inherit;
+}
+.markdown img[src] + .image-label {
+  display: none;
 }
 .markdown :is(code, kbd, pre, .formula.invalid) {
   font-family: Menlo, monospace;
@@ -144,14 +160,16 @@
   text-align: left;
 }
 
-/* The padding keeps the scroll container from clipping accents and descenders. */
 .formula {
+  white-space: nowrap;
+}
+/* The padding keeps the scroll container from clipping accents and descenders. */
+.formula.scrollable {
   display: inline-flex;
   max-width: 100%;
   margin: -0.2em -2px -0.2em 0;
   padding: 0.2em 2px 0.2em 0;
   overflow: auto hidden;
-  white-space: nowrap;
 }
 .formula.display {
   display: block;

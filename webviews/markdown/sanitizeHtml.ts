@@ -1,5 +1,7 @@
 import DOMPurify from 'dompurify';
 
+import { createElement } from '../dom';
+
 const FORBIDDEN_TAGS = ['style', 'form', 'button', 'select', 'textarea', 'dialog'];
 const MEDIA_TAGS = ['audio', 'video', 'source', 'track', 'map', 'area'];
 
@@ -9,12 +11,12 @@ function deferImage(image: HTMLImageElement): void {
   if (!source.startsWith('data:image/')) {
     image.removeAttribute('src');
     image.dataset.source = source;
+    image.after(createElement('span', 'image-label', image.alt || 'Image'));
   }
 }
 
 function wrapTable(table: HTMLTableElement): void {
-  const scroller = document.createElement('div');
-  scroller.className = 'table-scroller';
+  const scroller = createElement('div', 'table-scroller');
   table.replaceWith(scroller);
   scroller.append(table);
 }
@@ -31,9 +33,7 @@ export function sanitizeHtml(html: string): HTMLElement {
     }) ?? new DocumentFragment();
   fragment.querySelectorAll('img').forEach(deferImage);
   fragment.querySelectorAll('input:not([type=checkbox])').forEach(input => input.remove());
-  const root = document.createElement('div');
-  root.className = 'markdown';
-  root.append(fragment);
+  const root = createElement('div', 'markdown', fragment);
   root.querySelectorAll('table').forEach(wrapTable);
   return root;
 }
