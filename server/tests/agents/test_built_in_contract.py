@@ -114,11 +114,14 @@ def test_interrupted_turn_waits(board, model_server):
     assert board.wait_for_waiting_reason(card, "interrupted")["state"] == "in_progress"
 
 
-def test_model_error_blocks_the_card_and_frees_the_slot(board, model_server):
+def test_model_error_blocks_the_card_until_it_is_redispatched(board, model_server):
     card = finish_turn(board, model_server, Failure("Your credit has run out"))
 
     assert card["state"] == "blocked"
     assert card["blockedReason"].endswith("Your credit has run out")
+    model_server.add_steps(*REPORT_DONE)
+    board.apply_action(card, "redispatch")
+    assert board.wait_for_card(card, state="done")["attemptCount"] == 2
 
 
 def test_exit_without_a_report_blocks_the_card(board, model_server):

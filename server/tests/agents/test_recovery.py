@@ -128,11 +128,12 @@ def test_killed_launcher_blocks_the_card_and_ends_the_agent(board):
     assert not is_process_alive(agent_process_id)
 
 
-def test_clock_jump_starts_no_second_process(board):
+@pytest.mark.parametrize("day_count", [3, -3])
+def test_clock_jump_starts_no_second_process(board, day_count):
     card = board.start_interactive_card()
     process_id = board.get_pane(card).process_id
 
-    board.backdate_run(card, days=3)
+    board.backdate_run(card, days=day_count)
     board.synchronize()
 
     assert (board.count_panes(), board.get_pane(card).process_id) == (1, process_id)

@@ -18,8 +18,8 @@ from moggy.tmux import TmuxError
 
 # Start-up dialogs emit no hook event. Without one, a prompt is submitted within seconds.
 STARTUP_TIMEOUT = timedelta(seconds=20)
-# A hook event precedes the redraw that belongs to it.
-REDRAW_DELAY = timedelta(seconds=2)
+# A hook event can precede the redraw and the transcript entry that belong to it.
+OUTPUT_DELAY = timedelta(seconds=2)
 MIN_POLL_INTERVAL_SECONDS = 1
 
 
@@ -55,17 +55,16 @@ class RunMonitor:
     def _inspect_run(
         self, session: Session, run: Run, driver: BuiltInDriver, screen_text: str
     ) -> None:
-        status_age = get_current_time() - run.status_updated_at
+        # A clock that has gone back must not suspend the checks.
+        status_age = abs(get_current_time() - run.status_updated_at)
         if run.status is RunStatus.STARTING:
             if status_age > STARTUP_TIMEOUT:
                 self._inspect_startup(session, run, driver, screen_text)
         elif run.waiting_cause is WaitingCause.STARTUP:
             if not has_composer(screen_text):  # One dialog can follow another.
                 self._inspect_startup(session, run, driver, screen_text)
-        elif run.transcript_path and (error := driver.find_turn_error(Path(run.transcript_path))):
-            self._lifecycle.fail_turn(session, run, describe_model_error(run, error))
-        elif abs(status_age) > REDRAW_DELAY:
-            self._inspect_turn(session, run, screen_text)
+        elif status_age > OUTPUT_DELAY:
+            self._inspect_turn(session, run, driver, screen_text)
 
     def _inspect_startup(
         self, session: Session, run: Run, driver: BuiltInDriver, screen_text: str
@@ -78,8 +77,12 @@ class RunMonitor:
         if reason != run.waiting_reason:
             self._lifecycle.set_waiting(session, run, WaitingCause.STARTUP, reason)
 
-    def _inspect_turn(self, session: Session, run: Run, screen_text: str) -> None:
-        if run.status is RunStatus.WORKING and has_dialog(screen_text):
+    def _inspect_turn(
+        self, session: Session, run: Run, driver: BuiltInDriver, screen_text: str
+    ) -> None:
+        if run.transcript_path and (error := driver.find_turn_error(Path(run.transcript_path))):
+            self._lifecycle.fail_turn(session, run, describe_model_error(run, error))
+        elif run.status is RunStatus.WORKING and has_dialog(screen_text):
             reason = f"Asks in its terminal:\n{get_dialog_text(screen_text)}"
             self._lifecycle.set_waiting(session, run, WaitingCause.DIALOG, reason)
         elif run.waiting_cause is WaitingCause.DIALOG and has_composer(screen_text):
