@@ -80,6 +80,21 @@ test('staging a hunk stages only its lines', async ({ app, project, openGit }) =
   expect(project.runGit('show', ':list.txt')).toBe(NUMBERED_TEXT.replace('line 20', 'middle'));
 });
 
+test('after its last hunk is staged, a file shows its staged diff', async ({
+  app,
+  project,
+  openGit,
+}) => {
+  project.writeFile('README.md', '# Billing\n');
+  await openGit();
+
+  await app.tap(/^README.md/);
+  await app.getButton('Stage hunk 1').last().click();
+
+  await expect(app.getButton('Unstage file')).toBeEnabled();
+  await expect(app.getText(/^# Billing$/)).toBeVisible();
+});
+
 test('expanded context has the file’s lines and their new numbers', async ({
   app,
   page,

@@ -3,7 +3,6 @@ import { chmodSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { expect, test } from './capture';
 
 test('git in the demo', async ({ app, page, capture }) => {
-  const isWide = page.viewportSize()!.width >= 700;
   await app.openDemoBoard();
   await app.tap(/^Fix rounding/);
   await app.getButton(/^rounding.py/).scrollIntoViewIfNeeded();
@@ -16,6 +15,7 @@ test('git in the demo', async ({ app, page, capture }) => {
   await app.getField('Commit message').fill('Retry webhook delivery with backoff');
   await capture('git-status');
   await app.tap(/^delivery.py/);
+  await app.selectTab('Diff');
   await capture('git-diff');
   await page
     .getByRole('checkbox', { name: /^Deleted line 3/ })
@@ -39,7 +39,7 @@ test('git in the demo', async ({ app, page, capture }) => {
   await app.getField('Message or author').fill('claude');
   await capture('git-history-search');
   await app.tap(/Fix rounding/);
-  await capture(isWide ? 'git-history-commit' : 'git-commit');
+  await capture('git-commit');
   await app.tap(/^credit_notes.py/);
   await capture('git-commit-diff');
   await app.tap('Diff options');

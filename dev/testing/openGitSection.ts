@@ -1,9 +1,15 @@
+import { Dimensions } from 'react-native';
+
 import { createDemoTransport } from '../../src/demo/createDemoTransport';
 import type { DemoHost } from '../../src/demo/DemoHost';
 import { renderPairedApp } from './renderApp';
 
-/** Renders the paired app on `host` and opens the Git section of its first project. */
+// Jest's default window is wide enough for the tablet layout.
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+/** Renders the paired app on a phone and opens the Git section of billing-api. */
 export async function openGitSection(host?: DemoHost) {
+  Dimensions.set({ window: PHONE_WINDOW });
   const app = await renderPairedApp(host);
   await app.tap(/^billing-api,/);
   await app.tap('Git', 'tab');

@@ -1,11 +1,10 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { applyOpacity } from '../../theme/palette';
-import { createStyleHook } from '../../theme/useTheme';
 import { getRowLines, type LineRow, type PairRow } from './buildRows';
 import { LineCell } from './LineCell';
 import type { DiffLine } from './parseHunk';
+import type { LineStyles } from './useLineStyles';
 
 const KIND_LABELS = { context: 'Line', added: 'Added line', deleted: 'Deleted line' };
 const MAX_SPOKEN_LENGTH = 300;
@@ -15,6 +14,7 @@ type CodeRowProps = {
   rowIndex: number;
   digitCount: number;
   language: string | undefined;
+  styles: LineStyles;
   isSelected: boolean;
   onPress(rowIndex: number): void;
 };
@@ -31,13 +31,13 @@ export const CodeRow = memo(function CodeRowContent({
   onPress,
   ...cellProps
 }: CodeRowProps) {
-  const styles = useStyles();
+  const { styles } = cellProps;
 
   function renderSide(line: DiffLine | undefined, lineNumber: number | undefined) {
-    return (
-      <View style={[styles.side, !line && styles.emptySide]}>
-        {line && <LineCell line={line} lineNumber={lineNumber} {...cellProps} />}
-      </View>
+    return line ? (
+      <LineCell line={line} lineNumber={lineNumber} {...cellProps} />
+    ) : (
+      <View style={[styles.cell, styles.emptyCell]} />
     );
   }
 
@@ -66,15 +66,3 @@ export const CodeRow = memo(function CodeRowContent({
     </Pressable>
   );
 });
-
-const useStyles = createStyleHook(palette => ({
-  row: { flexDirection: 'row' },
-  side: { flex: 1, flexDirection: 'row' },
-  emptySide: { backgroundColor: palette.column },
-  divider: { width: 1, backgroundColor: palette.border },
-  selection: {
-    borderLeftWidth: 3,
-    borderLeftColor: palette.link,
-    backgroundColor: applyOpacity(palette.link, 0.16),
-  },
-}));

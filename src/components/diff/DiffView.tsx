@@ -14,6 +14,7 @@ import { parseHunk } from './parseHunk';
 import { SelectionBar } from './SelectionBar';
 import { getLanguage } from './syntax';
 import { type LineLoader, useExpandedLines } from './useExpandedLines';
+import { useLineStyles } from './useLineStyles';
 import { useRowSelection } from './useRowSelection';
 
 const CHARACTER_WIDTH = TEXT_STYLES.code.fontSize * 0.61;
@@ -21,6 +22,9 @@ const CHARACTER_WIDTH = TEXT_STYLES.code.fontSize * 0.61;
 const GUTTER_LENGTH = 12;
 /** Longer lines wrap even with wrapping off, which bounds the width of the native list. */
 const MAX_UNWRAPPED_LENGTH = 400;
+// By default the list fills its first screen two rows at a time, with a layout for each batch.
+const FIRST_DRAW = { initialDrawBatchSize: 50 };
+const DRAW_DISTANCE = 250;
 
 export type DiffViewProps = {
   /** Selects the syntax colours. */
@@ -57,6 +61,7 @@ export function DiffView({
   bottomInset = 0,
 }: DiffViewProps) {
   const styles = useStyles();
+  const lineStyles = useLineStyles();
   const { fontScale } = useWindowDimensions();
   const language = useMemo(() => getLanguage(path), [path]);
   const hunks = useMemo(() => patches.map(parseHunk), [patches]);
@@ -100,6 +105,7 @@ export function DiffView({
         rowIndex={index}
         digitCount={digitCount}
         language={language}
+        styles={lineStyles}
         isSelected={index >= firstIndex && index <= lastIndex}
         onPress={toggleRow}
       />
@@ -114,6 +120,8 @@ export function DiffView({
           renderItem={renderRow}
           keyExtractor={getRowKey}
           getItemType={row => row.type}
+          overrideProps={FIRST_DRAW}
+          drawDistance={DRAW_DISTANCE}
           stickyHeaderIndices={hunkRowIndexes}
           ListHeaderComponent={header && <Pinned>{header}</Pinned>}
           ListFooterComponent={footer && <Pinned>{footer}</Pinned>}

@@ -1,23 +1,19 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 
-import { TEXT_STYLES } from '../../theme/measures';
-import { applyOpacity } from '../../theme/palette';
-import { createStyleHook, usePalette } from '../../theme/useTheme';
 import { formatCount } from '../../utils/text';
-import { getLineSegments, MAX_DISPLAYED_LENGTH } from './lineSegments';
+import { getLineSegments, MAX_DISPLAYED_LENGTH, type Segment } from './lineSegments';
 import type { DiffLine } from './parseHunk';
+import type { LineStyles } from './useLineStyles';
 
-const ROW_TINT_OPACITY = 0.12;
-const WORD_TINT_OPACITY = 0.26;
-const MARKERS = { context: ' ', added: '+', deleted: '−' };
-const MARKER_COLORS = { context: 'mutedText', added: 'success', deleted: 'danger' } as const;
+const MARKERS = { context: '\u00a0', added: '+', deleted: '−' };
 
 type LineCellProps = {
   line: DiffLine;
   lineNumber: number | undefined;
   digitCount: number;
   language: string | undefined;
+  styles: LineStyles;
 };
 
 /** One line with its number and marker. It is highlighted here, so only when it is on screen. */
@@ -26,24 +22,28 @@ export const LineCell = memo(function LineCellContent({
   lineNumber,
   digitCount,
   language,
+  styles,
 }: LineCellProps) {
-  const styles = useStyles();
-  const palette = usePalette();
-  const markerColor = palette[MARKER_COLORS[line.kind]];
-  const changedWordStyle = { backgroundColor: applyOpacity(markerColor, WORD_TINT_OPACITY) };
+  const { kind } = line;
   const omittedLength = line.text.length - MAX_DISPLAYED_LENGTH;
+
+  function renderSegment({ text, style }: Segment, index: number) {
+    return style === 'plain' ? (
+      text
+    ) : (
+      <Text key={index} style={style === 'changed' ? styles[`${kind}Word`] : styles[style]}>
+        {text}
+      </Text>
+    );
+  }
+
   return (
-    <View style={[styles.cell, styles[line.kind]]}>
-      <Text style={styles.gutter}>
-        {String(lineNumber).padStart(digitCount, '\u00a0')}
-        <Text style={{ color: markerColor }}>{`\u00a0${MARKERS[line.kind]}\u00a0`}</Text>
+    <View style={[styles.cell, styles[`${kind}Cell`]]}>
+      <Text style={[styles.gutter, styles[`${kind}Gutter`]]}>
+        {`${String(lineNumber).padStart(digitCount, '\u00a0')}\u00a0${MARKERS[kind]}\u00a0`}
       </Text>
       <Text style={styles.code}>
-        {getLineSegments(line, language).map(({ text, color, isChanged }, index) => (
-          <Text key={index} style={[{ color: palette[color] }, isChanged && changedWordStyle]}>
-            {text}
-          </Text>
-        ))}
+        {getLineSegments(line, language).map(renderSegment)}
         {omittedLength > 0 && (
           <Text style={styles.note}>{`\n… ${formatCount(omittedLength, 'more character')}`}</Text>
         )}
@@ -52,13 +52,3 @@ export const LineCell = memo(function LineCellContent({
     </View>
   );
 });
-
-const useStyles = createStyleHook(palette => ({
-  cell: { flex: 1, flexDirection: 'row', paddingHorizontal: 8 },
-  context: {},
-  added: { backgroundColor: applyOpacity(palette.success, ROW_TINT_OPACITY) },
-  deleted: { backgroundColor: applyOpacity(palette.danger, ROW_TINT_OPACITY) },
-  gutter: { ...TEXT_STYLES.code, color: palette.mutedText },
-  code: { ...TEXT_STYLES.code, flex: 1, color: palette.text },
-  note: { color: palette.mutedText, fontStyle: 'italic' },
-}));

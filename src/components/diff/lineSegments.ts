@@ -1,9 +1,10 @@
 import { diffWordsWithSpace } from 'diff';
 
 import type { DiffLine } from './parseHunk';
-import { type SyntaxToken, tokenizeLine } from './syntax';
+import { tokenizeLine, type TokenStyle } from './syntax';
 
-export type Segment = SyntaxToken & { isChanged: boolean };
+/** A changed word has no syntax colour, which would lack contrast on its stronger tint. */
+export type Segment = { text: string; style: TokenStyle | 'changed' };
 
 /** Longer lines are cut, with a label. One minified line could otherwise stall text layout. */
 export const MAX_DISPLAYED_LENGTH = 4_000;
@@ -43,11 +44,11 @@ function findChangedCharacters(text: string, otherText: string): boolean[] {
     .flatMap(change => new Array<boolean>(change.value.length).fill(change.added));
 }
 
-/** Splits `line` into runs of one syntax colour and one changed state. */
+/** Splits `line` into runs of one style. */
 export function getLineSegments(line: DiffLine, language: string | undefined): Segment[] {
   const text = formatText(line.text, line.counterpartText);
   if (text.length > MAX_HIGHLIGHTED_LENGTH) {
-    return [{ text, color: 'text', isChanged: false }];
+    return [{ text, style: 'plain' }];
   }
   const changedCharacters =
     line.counterpartText === undefined
@@ -55,14 +56,14 @@ export function getLineSegments(line: DiffLine, language: string | undefined): S
       : findChangedCharacters(text, formatText(line.counterpartText, line.text));
   const segments: Segment[] = [];
   let offset = 0;
-  for (const { text: tokenText, color } of tokenizeLine(text, language)) {
-    for (const character of tokenText) {
-      const isChanged = changedCharacters[offset] ?? false;
+  for (const token of tokenizeLine(text, language)) {
+    for (const character of token.text) {
+      const style = changedCharacters[offset] ? 'changed' : token.style;
       const lastSegment = segments.at(-1);
-      if (lastSegment?.color === color && lastSegment.isChanged === isChanged) {
+      if (lastSegment?.style === style) {
         lastSegment.text += character;
       } else {
-        segments.push({ text: character, color, isChanged });
+        segments.push({ text: character, style });
       }
       offset += character.length;
     }

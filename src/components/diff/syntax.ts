@@ -8,8 +8,6 @@ import jsx from 'refractor/jsx';
 import toml from 'refractor/toml';
 import tsx from 'refractor/tsx';
 
-import type { ColorName } from '../../theme/palette';
-
 [dart, docker, elixir, graphql, hcl, jsx, toml, tsx].forEach(syntax => refractor.register(syntax));
 // Most extensions are already the name or an alias of their grammar.
 refractor.alias({
@@ -28,17 +26,19 @@ refractor.alias({
   typescript: ['cts', 'mts'],
 });
 
-export type SyntaxToken = { text: string; color: ColorName };
+export type TokenStyle = 'plain' | 'comment' | 'keyword' | 'string' | 'number' | 'name';
+type SyntaxToken = { text: string; style: TokenStyle };
 type SyntaxNode = ReturnType<typeof refractor.highlight>['children'][number];
 
-const TOKEN_COLORS = new Map<unknown, ColorName>(
-  Object.entries({
-    mutedText: ['comment', 'prolog', 'doctype'],
-    proposed: ['keyword', 'tag', 'selector', 'atrule', 'title', 'table', 'instruction'],
-    syntaxString: ['string', 'char', 'regex', 'attr-value', 'url'],
-    syntaxNumber: ['number', 'boolean', 'symbol'],
-    link: ['class-name', 'property', 'key', 'attr-name', 'decorator', 'annotation'],
-  }).flatMap(([color, types]) => types.map(type => [type, color as ColorName] as const)),
+const PRISM_TYPES: [TokenStyle, string[]][] = [
+  ['comment', ['comment', 'prolog', 'doctype']],
+  ['keyword', ['keyword', 'tag', 'selector', 'atrule', 'title', 'table', 'instruction']],
+  ['string', ['string', 'char', 'regex', 'attr-value', 'url']],
+  ['number', ['number', 'boolean', 'symbol']],
+  ['name', ['class-name', 'property', 'key', 'attr-name', 'decorator', 'annotation']],
+];
+const TOKEN_STYLES = new Map<unknown, TokenStyle>(
+  PRISM_TYPES.flatMap(([style, types]) => types.map(type => [type, style] as const)),
 );
 
 // Lines are highlighted one at a time, so no grammar sees the opening of a block comment.
@@ -50,21 +50,21 @@ export function getLanguage(path: string): string | undefined {
   return refractor.listLanguages().includes(suffix) ? suffix : undefined;
 }
 
-function flattenNode(node: SyntaxNode, color: ColorName): SyntaxToken[] {
+function flattenNode(node: SyntaxNode, style: TokenStyle): SyntaxToken[] {
   if (node.type !== 'element') {
-    return node.type === 'text' ? [{ text: node.value, color }] : [];
+    return node.type === 'text' ? [{ text: node.value, style }] : [];
   }
   const types = [node.properties.className].flat();
-  const ownColor = types.map(type => TOKEN_COLORS.get(type)).find(Boolean) ?? color;
-  return node.children.flatMap(child => flattenNode(child, ownColor));
+  const ownStyle = types.map(type => TOKEN_STYLES.get(type)).find(Boolean) ?? style;
+  return node.children.flatMap(child => flattenNode(child, ownStyle));
 }
 
 export function tokenizeLine(text: string, language: string | undefined): SyntaxToken[] {
   if (language === undefined) {
-    return [{ text, color: 'text' }];
+    return [{ text, style: 'plain' }];
   }
   if (language !== 'md' && BLOCK_COMMENT_CONTINUATION.test(text)) {
-    return [{ text, color: 'mutedText' }];
+    return [{ text, style: 'comment' }];
   }
-  return refractor.highlight(text, language).children.flatMap(node => flattenNode(node, 'text'));
+  return refractor.highlight(text, language).children.flatMap(node => flattenNode(node, 'plain'));
 }

@@ -27,6 +27,11 @@ const EMPTY_MESSAGES: Record<SnapshotState, string> = {
 };
 
 export function CardChangedFiles({ card }: { card: CardRead }) {
+  // A change of state may start or end a run. Mounting again loads the runs again.
+  return <CardRuns key={card.state} card={card} />;
+}
+
+function CardRuns({ card }: { card: CardRead }) {
   const dispatch = useAppDispatch();
   const { currentData, error, refetch } = gitApi.useGetCardChangesQuery({ cardId: card.id });
   useServerFrame('git.card_changes_recorded', ({ cardId }) => {

@@ -17,7 +17,7 @@ import { CommitDetailPane } from './history/CommitDetailPane';
 import { HistoryPane } from './history/HistoryPane';
 import { LoadingState } from './LoadingState';
 import { SplitView } from './SplitView';
-import { CleanState, NoRepositoryState } from './status/statusEmptyStates';
+import { NoDiffState, NoRepositoryState } from './status/statusEmptyStates';
 import { StatusPane } from './status/StatusPane';
 import { useEntrySelection } from './status/useEntrySelection';
 import { useLiveStatus } from './status/useLiveStatus';
@@ -27,8 +27,6 @@ const TABS = [
   { value: 'diff', label: 'Diff' },
   { value: 'history', label: 'History' },
 ] as const;
-// A wide window shows the diff beside the status.
-const WIDE_TABS = TABS.filter(tab => tab.value !== 'diff');
 
 type TabName = (typeof TABS)[number]['value'];
 
@@ -39,10 +37,9 @@ export function GitSection({ project, footer }: SectionProps) {
   const isFocused = useIsFocused();
   const { status, entries, error, refetch } = useLiveStatus(projectId);
   const selection = useEntrySelection(projectId, entries);
-  const [storedTab, setTab] = useStoredValue<TabName>('memory', `gitTab:${projectId}`, 'status');
+  const [tab, setTab] = useStoredValue<TabName>('memory', `gitTab:${projectId}`, 'status');
   const [isSearching, setIsSearching] = useState(false);
   const [selectedHash, setSelectedHash] = useState<string>();
-  const tab = isWide && storedTab === 'diff' ? 'status' : storedTab;
   const showStatus = () => setTab('status');
   useBackButton(showStatus, isFocused && tab === 'diff');
 
@@ -63,13 +60,7 @@ export function GitSection({ project, footer }: SectionProps) {
     );
   }
 
-  const tabs = (
-    <SegmentedControl<TabName>
-      segments={isWide ? WIDE_TABS : TABS}
-      selectedValue={tab}
-      onSelect={setTab}
-    />
-  );
+  const tabs = <SegmentedControl<TabName> segments={TABS} selectedValue={tab} onSelect={setTab} />;
   const statusPane = (
     <StatusPane
       projectId={projectId}
@@ -80,7 +71,7 @@ export function GitSection({ project, footer }: SectionProps) {
       onRefresh={refetch}
       onOpen={entry => {
         selection.selectEntry(entry);
-        setTab('diff');
+        setTab(isWide ? 'status' : 'diff');
       }}
     />
   );
@@ -115,7 +106,7 @@ export function GitSection({ project, footer }: SectionProps) {
     />
   );
 
-  if (isWide) {
+  if (isWide && tab !== 'diff') {
     return (
       <Screen {...header} actions={searchButton} footer={footer}>
         <SplitView
@@ -125,12 +116,12 @@ export function GitSection({ project, footer }: SectionProps) {
               {tab === 'history' ? historyPane : statusPane}
             </>
           }
-          detail={tab === 'history' ? commitPane : diffPane}
+          detail={tab === 'history' ? commitPane : (diffPane ?? <NoDiffState />)}
         />
       </Screen>
     );
   }
-  const panes = { status: statusPane, diff: diffPane ?? <CleanState />, history: historyPane };
+  const panes = { status: statusPane, diff: diffPane ?? <NoDiffState />, history: historyPane };
   const diffHeader = tab === 'diff' &&
     selection.entry && {
       ...getDiffHeader(projectId, selection.entry, selection.position),

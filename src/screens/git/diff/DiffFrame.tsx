@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFooterClearance, useIsWide } from '../../../hooks/useLayout';
+import { useFooterClearance } from '../../../hooks/useLayout';
 import { GUTTER, RADII } from '../../../theme/measures';
 import { createStyleHook } from '../../../theme/useTheme';
+import { useIsBesideList } from '../SplitView';
 
-/** Holds a diff above the footer: edge to edge on a phone, and as a card beside a list. */
+/** Holds a diff above the footer: edge to edge, or as a card beside a list. */
 export function DiffFrame({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const isWide = useIsWide();
+  const isBesideList = useIsBesideList();
   const marginBottom = useFooterClearance();
-  return <View style={[styles.frame, isWide && styles.card, { marginBottom }]}>{children}</View>;
+  return (
+    <View style={[styles.frame, isBesideList && styles.card, { marginBottom }]}>{children}</View>
+  );
 }
 
 const useStyles = createStyleHook(palette => ({

@@ -5,7 +5,6 @@ import { AppText } from '../../../components/AppText';
 import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { Touchable } from '../../../components/Touchable';
-import { useIsWide } from '../../../hooks/useLayout';
 import { BAR_FONT_SCALE_LIMIT, TOUCH_TARGET } from '../../../theme/measures';
 import { ChangedFileList } from '../ChangedFileList';
 import { gitApi } from '../gitApi';
@@ -15,6 +14,7 @@ import { DiffFrame } from './DiffFrame';
 import { FileDiffContent } from './FileDiffContent';
 import { FileNavigator, getFilePosition } from './FileNavigator';
 import { getDiffHeader } from './getDiffHeader';
+import { useHasRoomForList } from './useDiffPreferences';
 
 type RecordedDiffScreenProps = {
   target: GetGitDiffApiArg;
@@ -35,7 +35,7 @@ export function RecordedDiffScreen({
   onSelect,
 }: RecordedDiffScreenProps) {
   const { projectId, path } = target;
-  const isWide = useIsWide();
+  const hasRoomForList = useHasRoomForList();
   const { currentData: diff, error, refetch } = gitApi.useGetGitDiffQuery(target);
   const projectFiles = files.filter(file => !file.isOutsideProject);
   const openFile = projectFiles.find(file => file.path === path);
@@ -76,7 +76,7 @@ export function RecordedDiffScreen({
   );
   return (
     <Screen {...getDiffHeader(projectId, openFile ?? { path }, position)} footer={footer}>
-      {isWide ? (
+      {hasRoomForList ? (
         <SplitView
           list={<ChangedFileList files={files} selectedPath={path} onSelect={onSelect} />}
           detail={detail}

@@ -7,12 +7,12 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { TextButton } from '../../../components/TextButton';
-import { useIsWide } from '../../../hooks/useLayout';
 import { useIsOnline } from '../../../store/hooks';
 import { GUTTER, TOUCH_TARGET } from '../../../theme/measures';
 import { applyOpacity, TINT_OPACITY } from '../../../theme/palette';
 import { createStyleHook } from '../../../theme/useTheme';
 import { LoadingState } from '../LoadingState';
+import { useIsBesideList } from '../SplitView';
 import { useIndexUpdate } from '../status/useIndexUpdate';
 import { DiffFrame } from './DiffFrame';
 import { FileDiffContent } from './FileDiffContent';
@@ -30,7 +30,7 @@ type WorkingDiffPaneProps = {
 
 function getFileActionLabel({ change, staged }: GitStatusEntry): string {
   if (change === 'conflicted') {
-    return 'Mark resolved';
+    return 'Resolve';
   }
   return staged ? 'Unstage file' : 'Stage file';
 }
@@ -44,7 +44,7 @@ export function WorkingDiffPane({
 }: WorkingDiffPaneProps) {
   const { path, staged } = entry;
   const styles = useStyles();
-  const isWide = useIsWide();
+  const isBesideList = useIsBesideList();
   const isOnline = useIsOnline();
   const target = { projectId, path, staged };
   const { diff, isOutdated, error, reload } = useShownDiff(target);
@@ -105,17 +105,17 @@ export function WorkingDiffPane({
       ) : (
         <LoadingState error={error} onRetry={reload} />
       )}
-      <View style={[styles.bar, isWide && styles.wideBar]}>
+      <View style={[styles.bar, isBesideList && styles.cardBar]}>
         <FileNavigator position={position}>
           <View style={styles.text}>
-            {isWide && (
+            {isBesideList && (
               <AppText variant="bodyStrong" numberOfLines={1}>
                 {header.title}
               </AppText>
             )}
             <AppText variant="metadata" color="mutedText" numberOfLines={1}>
               {staged ? 'Staged' : 'Not staged'}
-              {isWide && <> · {header.subtitle}</>}
+              {isBesideList && <> · {header.subtitle}</>}
             </AppText>
           </View>
           <Button
@@ -124,7 +124,7 @@ export function WorkingDiffPane({
             isDisabled={isDisabled || diff === undefined}
             onPress={() => diff && handleFilePress(diff)}
           />
-          {isWide && header.actions}
+          {isBesideList && header.actions}
         </FileNavigator>
       </View>
     </DiffFrame>
@@ -142,5 +142,5 @@ const useStyles = createStyleHook(palette => ({
   },
   text: { flex: 1, paddingLeft: 4 },
   bar: { flexDirection: 'row', paddingHorizontal: GUTTER, paddingTop: 8 },
-  wideBar: { paddingBottom: 8, backgroundColor: palette.column },
+  cardBar: { paddingBottom: 8, backgroundColor: palette.column },
 }));

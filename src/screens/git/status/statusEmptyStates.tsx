@@ -12,6 +12,16 @@ export function CleanState() {
   );
 }
 
+export function NoDiffState() {
+  return (
+    <EmptyState
+      icon="git-compare-outline"
+      title="No changes to review"
+      message="Earlier changes are under History."
+    />
+  );
+}
+
 export function NoRepositoryState({ onRetry }: { onRetry(): void }) {
   return (
     <ScrollContent>

@@ -19,9 +19,9 @@ export function useEntrySelection(projectId: string, allEntries: GitStatusEntry[
   const entry =
     fileEntries.find(({ staged }) => staged === selection?.staged) ?? fileEntries[0] ?? entries[0];
 
-  // Without this, an agent's new file could take the place of the default one while it is read.
+  // Without this, an agent's edit could replace a fallback entry while its diff is read.
   useEffect(() => {
-    if (entry && entry.path !== selection?.path) {
+    if (entry && (entry.path !== selection?.path || entry.staged !== selection.staged)) {
       storeSelection({ path: entry.path, staged: entry.staged });
     }
   }, [entry, selection, storeSelection]);
