@@ -121,6 +121,25 @@ test('a photo reaches the host scaled, upright and without EXIF', async ({
   expect(storedPhoto.includes('Exif')).toBe(false);
 });
 
+test('quoted diff lines are sent with their location and link back', async ({
+  app,
+  host,
+  project,
+}) => {
+  const steward = new StewardDriver(app);
+  project.writeFile('README.md', '# billing-api\nUse <Invoice>\n');
+  await app.openBoard(host, project.name);
+  await app.selectTab('Git');
+  await app.getText('README.md').click();
+  await app.page.getByRole('checkbox', { name: /^Added line 2/ }).click();
+
+  await app.tap('Quote to assistant');
+  await app.tap('Explain this code');
+
+  await expect(steward.questions.getByRole('figure')).toContainText(/README\.md:2.*Use <Invoice>/);
+  await expect(steward.getThreadButton('README.md:2')).toBeVisible();
+});
+
 test('offline, the thread and an unsent question survive a restart', async ({
   app,
   host,

@@ -80,6 +80,18 @@ test.describe('on a tablet', () => {
     await expect(steward.panel).toContainText('billing-api · Proposal 1');
   });
 
+  test('the window follows the pointer before it is released', async ({ app }) => {
+    const steward = new StewardDriver(app);
+    await app.openDemoBoard();
+    await steward.open();
+    await steward.panel.getByRole('heading', { name: 'Steward' }).hover();
+
+    await app.page.mouse.down();
+    await app.page.mouse.move(300, 200, { steps: 10 });
+
+    await expect.poll(async () => (await steward.getBox()).x).toBeLessThan(300);
+  });
+
   test('the window keeps its frame when reopened, and is at least 320 by 360', async ({ app }) => {
     const steward = new StewardDriver(app);
     await app.openDemoBoard();

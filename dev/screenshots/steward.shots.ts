@@ -23,6 +23,21 @@ test('steward in the demo', async ({ app, capture }) => {
   await capture('steward-make-card');
 });
 
+test('steward with a quote', async ({ app, capture }) => {
+  const steward = new StewardDriver(app);
+  await app.openDemoBoard();
+  await app.selectTab('Git');
+  await app.getText('client.py').first().click();
+  await app.page.getByRole('checkbox', { name: /^Added line 4:/ }).click();
+  await app.page.getByRole('checkbox', { name: /^Added line 5:/ }).click();
+  await app.tap('Quote to assistant');
+  await expect(steward.answers).toHaveCount(1);
+  await capture('steward-quote-draft');
+  await steward.ask('Why did this change?');
+  await expect(steward.getThreadButton('Make card')).toHaveCount(2);
+  await capture('steward-quote-sent');
+});
+
 test('steward with a host', async ({ app, capture, host, project }) => {
   const steward = new StewardDriver(app);
   await app.openBoard(host, project.name);

@@ -1,7 +1,11 @@
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -14,7 +18,7 @@ import { useAssistantControls } from '../AssistantContext';
 import { PanelContext, type PanelProps } from './PanelContext';
 import { fitFrame, type Frame, resizeFrame } from './panelGeometry';
 
-const DEFAULT_SIZE = { width: 400, height: 500 };
+const DEFAULT_SIZE = { width: 420, height: 520 };
 const SCREEN_MARGIN = 8;
 /** How far the resize handles reach past the window, which keeps them off its buttons. */
 const HANDLE_OVERHANG = 18;
@@ -47,15 +51,16 @@ export function AssistantWindow({ area, openProgress, children }: PanelProps) {
   const bounds = { x, y, width, height: area.height - y - insets.bottom - SCREEN_MARGIN };
   const bottomInset = insets.bottom;
 
-  const getShownFrame = () => {
-    'worklet';
+  const shownFrame = useDerivedValue(() => {
     const coveredHeight = Math.max(-keyboardOffset.get() - bottomInset, 0);
     return fitFrame(frame.get(), { ...bounds, height: bounds.height - coveredHeight });
-  };
+  });
 
   const createDragGesture = (changeFrame: FrameChange) =>
     Gesture.Pan()
-      .onStart(() => dragStartFrame.set({ ...fitFrame(frame.get(), bounds), y: getShownFrame().y }))
+      .onStart(() =>
+        dragStartFrame.set({ ...fitFrame(frame.get(), bounds), y: shownFrame.get().y }),
+      )
       .onUpdate(event => {
         const translation = { x: event.translationX, y: event.translationY };
         frame.set(fitFrame(changeFrame(dragStartFrame.get(), translation), bounds));
@@ -68,7 +73,7 @@ export function AssistantWindow({ area, openProgress, children }: PanelProps) {
   });
 
   const frameStyle = useAnimatedStyle(() => {
-    const shown = getShownFrame();
+    const shown = shownFrame.get();
     return {
       width: shown.width + HANDLE_OVERHANG * 2,
       height: shown.height + HANDLE_OVERHANG * 2,
