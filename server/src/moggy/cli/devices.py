@@ -3,7 +3,6 @@ import os
 from typing import Annotated
 from urllib.parse import urlencode
 
-import segno
 import typer
 
 from moggy.agents.spool import RUN_ID_VARIABLE
@@ -34,6 +33,9 @@ def create_pairing_code(
         expires_at = pairing_code.expires_at.isoformat().replace("+00:00", "Z")
         typer.echo(json.dumps(fields | {"expiresAt": expires_at}))
         return
+    # segno takes over 1 MiB, which `moggy serve` must not load.
+    import segno
+
     segno.make(f"moggy://pair?{urlencode(fields)}").terminal(compact=True)
     typer.echo(f"\nAddress  {reachability.url}")
     typer.echo(f"Code     {pairing_code.code}  (works once, for 5 minutes)\n")
