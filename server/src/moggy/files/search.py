@@ -23,6 +23,9 @@ _CHARACTERS_AFTER_MATCH = 160
 
 # --no-index walks the directory, so it finds untracked files and follows no symlink.
 _GREP = ("grep", "--no-index", "--exclude-standard", "--fixed-strings", "--null", "--no-color")
+# Every file, also an empty one, lacks a random string. One thread leaves the other cores to the
+# content search.
+_LIST_FILES = ("--threads=1", "--files-without-match", "-e", uuid.uuid4().hex)
 _GREP_CONFIG = ("grep.fullName=false", "grep.column=false", "submodule.recurse=false")
 _MATCH_RECORD = re.compile(rb"([^\0]+)\0(\d+)\0([^\n]*)\n?")
 # The dot is escaped too, because git resolves "/../" inside a pathspec.
@@ -51,8 +54,7 @@ async def search_project(
         )
 
     content_arguments = ("-I", "--ignore-case", "--line-number", "-e", query)
-    # Every file, also an empty one, lacks a random string, so this lists the pathspec's files.
-    name_arguments = ("--files-without-match", "-e", uuid.uuid4().hex, "--", _create_glob(query))
+    name_arguments = (*_LIST_FILES, "--", _create_glob(query))
     content_output, name_output = await asyncio.gather(
         asyncio.to_thread(run_grep, *content_arguments),
         asyncio.to_thread(run_grep, *name_arguments),
