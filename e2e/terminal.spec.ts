@@ -123,7 +123,7 @@ test('swiping scrolls the history', async ({ app, terminal }) => {
   await expect(terminal.field).not.toBeFocused();
 });
 
-for (const program of ['less', 'vim -u NONE -N -c "set mouse=a" -']) {
+for (const program of ['less', 'less -X', 'vim -u NONE -N -c "set mouse=a" -']) {
   test(`swiping scrolls ${program}`, async ({ terminal }) => {
     await terminal.runCommand(`seq -f row%g. 900 | ${program}`);
     await expect(terminal.rows).toContainText('row1.');

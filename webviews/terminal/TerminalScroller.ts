@@ -2,6 +2,8 @@ import type { Terminal } from '@xterm/xterm';
 
 import type { Point, TerminalLayout } from './TerminalLayout';
 
+const APPLICATION_ARROW_DOWN = '\x1bOB';
+
 /** Scrolls the history, or lets a full-screen program scroll itself. */
 export class TerminalScroller {
   private remainingDistance = 0;
@@ -19,11 +21,22 @@ export class TerminalScroller {
     if (lineCount === 0) {
       return;
     }
-    if (this.terminal.buffer.active.type === 'normal') {
+    if (lineCount > 0 && this.isAtEndOfPager()) {
+      this.sendInput(APPLICATION_ARROW_DOWN.repeat(lineCount));
+    } else if (this.terminal.buffer.active.type === 'normal') {
       this.terminal.scrollLines(lineCount);
     } else {
       this.sendInput(this.encodeWheelStep(Math.sign(lineCount), point).repeat(Math.abs(lineCount)));
     }
+  }
+
+  /** `less -X`, git's pager, pages on the normal screen. Only its keypad modes reveal it. */
+  private isAtEndOfPager(): boolean {
+    const { type, viewportY, baseY } = this.terminal.buffer.active;
+    const { applicationCursorKeysMode, applicationKeypadMode } = this.terminal.modes;
+    return (
+      type === 'normal' && viewportY === baseY && applicationCursorKeysMode && applicationKeypadMode
+    );
   }
 
   /**

@@ -108,7 +108,8 @@ class PaneClient:
         if self._is_alternate_screen and _LEAVE_ALTERNATE_SCREEN.search(data):
             # A snapshot of the alternate screen lacks the normal screen and its history.
             self.output.mark_stale()
-        if self.output.is_stale and not was_stale:
+        # During a capture, this would run after its `continue` and leave the pane paused.
+        if self.output.is_stale and not was_stale and self._capture_request is None:
             self._client.send_commands(f"refresh-client -A '{self._pane_id}:pause'")
 
     def _handle_result(self, result: bytes) -> None:
