@@ -80,6 +80,27 @@ test('staging a hunk stages only its lines', async ({ app, project, openGit }) =
   expect(project.runGit('show', ':list.txt')).toBe(NUMBERED_TEXT.replace('line 20', 'middle'));
 });
 
+test('staging a long hunk from its pinned header goes on at the start of the next', async ({
+  app,
+  page,
+  project,
+  openGit,
+}) => {
+  commitFile(project, 'list.txt', NUMBERED_TEXT);
+  const firstEdit = 'first edit\n'.repeat(100) + NUMBERED_TEXT;
+  project.writeFile('list.txt', `${firstEdit}second edit\n${'more\n'.repeat(100)}`);
+  await openGit();
+  await app.tap(/^list.txt/);
+  await getCheckbox(page, 'Added line 5: first edit').hover();
+  await page.mouse.wheel(0, 1_200);
+  await expect(getCheckbox(page, 'Added line 70: first edit')).toBeInViewport();
+
+  await app.getButton('Stage hunk 1').last().click();
+
+  await expect(app.getText('second edit')).toBeInViewport();
+  expect(project.runGit('show', ':list.txt')).toBe(firstEdit);
+});
+
 test('after its last hunk is staged, a file shows its staged diff', async ({
   app,
   project,

@@ -1,5 +1,12 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+} from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { TEXT_STYLES } from '../../theme/measures';
@@ -38,6 +45,8 @@ export type DiffViewProps = {
   oldLineCount?: number;
   /** Returns lines of the old side. Without it, the context cannot be expanded. */
   loadLines?: LineLoader;
+  /** When `hunks` changes, the list scrolls to the hunk at this index, or to the last one. */
+  resumeHunkIndex?: number;
   renderHunkAction?(hunkIndex: number): ReactNode;
   onQuote?(excerpt: Excerpt): void;
   header?: ReactElement;
@@ -54,6 +63,7 @@ export function DiffView({
   isWrapped = true,
   oldLineCount,
   loadLines,
+  resumeHunkIndex,
   renderHunkAction,
   onQuote,
   header,
@@ -62,6 +72,7 @@ export function DiffView({
 }: DiffViewProps) {
   const styles = useStyles();
   const lineStyles = useLineStyles();
+  const listRef = useRef<FlashListRef<DiffRow>>(null);
   const { fontScale } = useWindowDimensions();
   const language = useMemo(() => getLanguage(path), [path]);
   const hunks = useMemo(() => patches.map(parseHunk), [patches]);
@@ -82,6 +93,14 @@ export function DiffView({
   const maxLineLength = hunks.reduce((length, hunk) => Math.max(length, hunk.maxLineLength), 0);
   const columnCount = Math.min(maxLineLength, MAX_UNWRAPPED_LENGTH) + GUTTER_LENGTH;
   const contentWidth = isWrapped || isSideBySide ? 0 : columnCount * CHARACTER_WIDTH * fontScale;
+
+  const resumeReview = useEffectEvent(() => {
+    if (resumeHunkIndex !== undefined) {
+      const index = hunkRowIndexes[resumeHunkIndex] ?? hunkRowIndexes.at(-1) ?? 0;
+      listRef.current?.scrollToIndex({ index });
+    }
+  });
+  useEffect(() => resumeReview(), [patches]);
 
   function renderRow({ item: row, index }: ListRenderItemInfo<DiffRow>) {
     if (row.type === 'gap') {
@@ -116,6 +135,7 @@ export function DiffView({
     <View style={styles.view}>
       <HorizontalScroller contentWidth={contentWidth}>
         <FlashList
+          ref={listRef}
           data={rows}
           renderItem={renderRow}
           keyExtractor={getRowKey}

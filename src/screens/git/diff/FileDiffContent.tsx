@@ -17,7 +17,10 @@ import { useDiffPreferences } from './useDiffPreferences';
 /** The host's limit for one request. A longer gap takes more than one tap. */
 const MAX_CONTEXT_LINE_COUNT = 20_000;
 
-type FileDiffContentProps = Pick<DiffViewProps, 'renderHunkAction' | 'bottomInset'> & {
+type FileDiffContentProps = Pick<
+  DiffViewProps,
+  'renderHunkAction' | 'resumeHunkIndex' | 'bottomInset'
+> & {
   target: GetGitDiffApiArg;
   diff: FileDiff;
 };

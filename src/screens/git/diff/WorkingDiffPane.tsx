@@ -50,11 +50,14 @@ export function WorkingDiffPane({
   const { diff, isOutdated, error, reload } = useShownDiff(target);
   const { stageFiles, unstageFiles, moveHunk, confirmResolution } = useIndexUpdate(projectId);
   const [isUpdating, setIsUpdating] = useState(false);
+  // Once a hunk has moved, the next one has its index.
+  const [movedHunkIndex, setMovedHunkIndex] = useState<number>();
   const isDisabled = !isOnline || isUpdating;
   useAssistantFocus({ projectId, path });
 
   async function handleHunkPress({ revision }: FileDiff, hunkIndex: number) {
     setIsUpdating(true);
+    setMovedHunkIndex(hunkIndex);
     await moveHunk(staged ? 'unstageHunk' : 'stageHunk', { path, revision, hunkIndex });
     await reload();
     setIsUpdating(false);
@@ -91,6 +94,7 @@ export function WorkingDiffPane({
           target={target}
           diff={diff}
           bottomInset={8}
+          resumeHunkIndex={movedHunkIndex}
           renderHunkAction={hunkIndex =>
             diff.canStageHunks && (
               <HunkButton
