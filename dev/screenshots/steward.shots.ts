@@ -27,9 +27,10 @@ test('steward with a quote', async ({ app, capture }) => {
   const steward = new StewardDriver(app);
   await app.openDemoBoard();
   await app.selectTab('Git');
-  await app.getText('client.py').first().click();
-  await app.page.getByRole('checkbox', { name: /^Added line 4:/ }).click();
-  await app.page.getByRole('checkbox', { name: /^Added line 5:/ }).click();
+  await app.getText(/^client\.py$/).click();
+  const addedLines = app.page.getByRole('checkbox', { name: /Added line/ });
+  await addedLines.nth(1).click();
+  await addedLines.nth(2).click();
   await app.tap('Quote to assistant');
   await expect(steward.answers).toHaveCount(1);
   await capture('steward-quote-draft');

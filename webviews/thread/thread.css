@@ -175,7 +175,7 @@ button:active {
   margin-top: 0;
 }
 .source {
-  max-width: min(100%, 15rem);
+  max-width: min(100%, 13.5rem);
   color: var(--mutedText);
   font-size: 0.75rem;
 }
