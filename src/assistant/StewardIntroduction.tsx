@@ -2,6 +2,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
+import { Group } from '../components/Group';
+import { Row } from '../components/Row';
 import { navigationRef } from '../navigation/routes';
 import { useSessionManager } from '../session/SessionContext';
 import { GUTTER } from '../theme/measures';
@@ -10,30 +12,37 @@ import { GUTTER } from '../theme/measures';
 export function StewardIntroduction() {
   const sessionManager = useSessionManager();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <View style={styles.texts}>
-        <AppText variant="heading">Ask about any project, from any screen</AppText>
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <AppText variant="heading">Ask about any project</AppText>
         <AppText color="mutedText">
-          The steward explains what is stuck and why, from the cards, logs and commits on your
-          computer. It never changes them.
+          The steward answers from the cards, logs and commits on your computer. It never changes
+          them.
         </AppText>
+        <Group>
+          <Row icon="alert-circle-outline" title="Learn why a card is stuck" />
+          <Row icon="camera-outline" title="Show a photo or quote code" />
+          <Row icon="bulb-outline" title="Turn an answer into a card" />
+        </Group>
+      </ScrollView>
+      <View style={styles.buttons}>
+        <Button
+          label="Pair a computer"
+          size="large"
+          onPress={() => navigationRef.navigate('Pairing')}
+        />
+        <Button
+          label="Try the demo"
+          size="large"
+          variant="secondary"
+          onPress={() => sessionManager.enterDemo()}
+        />
       </View>
-      <Button
-        label="Pair a computer"
-        size="large"
-        onPress={() => navigationRef.navigate('Pairing')}
-      />
-      <Button
-        label="Try the demo"
-        size="large"
-        variant="secondary"
-        onPress={() => sessionManager.enterDemo()}
-      />
-    </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 10, padding: GUTTER, paddingBottom: 0 },
-  texts: { flexGrow: 1, gap: 10, marginBottom: 10 },
+  content: { gap: 12, padding: GUTTER },
+  buttons: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 8 },
 });
