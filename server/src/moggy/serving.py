@@ -85,6 +85,8 @@ def _create_config(app: FastAPI, lifespan: Literal["on", "off"]) -> uvicorn.Conf
         access_log=False,
         proxy_headers=False,
         server_header=False,
+        # Otherwise iOS writes responses to its URL cache, where they would outlive Unpair.
+        headers=[("Cache-Control", "no-store")],
         ws_max_size=MAX_FRAME_BYTES,
         timeout_keep_alive=75,
         timeout_graceful_shutdown=3,

@@ -24,6 +24,10 @@ def test_pair_names_the_port_of_the_running_host(client, run_moggy):
     assert url.endswith(f":{client.base_url.port}")
 
 
+def test_responses_are_not_cacheable(client):
+    assert client.get("/projects").headers["Cache-Control"] == "no-store"
+
+
 def test_oversized_frame_closes_the_socket(client):
     url = f"ws://127.0.0.1:{client.base_url.port}/events"
     headers = {"Authorization": client.headers["Authorization"]}
