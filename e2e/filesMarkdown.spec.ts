@@ -1,6 +1,7 @@
 /** The shared Markdown renderer, in the built document page without the app around it. */
 import { expect, type Page, test } from '@playwright/test';
 
+import { CHART_PNG } from '../src/demo/files/chartImage';
 import { HTML } from '../src/generated/webviews/document';
 import type { PreviewContent } from '../src/screens/files/pages/pageMessages';
 
@@ -130,3 +131,27 @@ for (const [name, createContent] of Object.entries(CONTENT_FACTORIES)) {
     expect([await page.title(), requestedUrls]).toEqual(['', []]);
   });
 }
+
+test('a notebook saved as lists of lines shows its attachment, PNG and last progress line', async ({
+  page,
+}) => {
+  const image = { 'image/png': `${CHART_PNG}\n` };
+  const outputs = [
+    { output_type: 'stream', name: 'stderr', text: ['10%\r', '100%\n', '<done>\r\n'] },
+    { output_type: 'display_data', data: { ...image, 'text/plain': ['Figure'] } },
+  ];
+  const cells = [
+    {
+      cell_type: 'markdown',
+      source: ['![Attached](attachment:a.png)'],
+      attachments: { 'a.png': image },
+    },
+    { cell_type: 'code', source: [], outputs },
+  ];
+
+  await showContent(page, { type: 'notebook', base64: btoa(JSON.stringify({ cells })) });
+
+  await expect(page.getByAltText('Attached')).toHaveJSProperty('naturalWidth', 960);
+  await expect(page.getByAltText('Figure')).toHaveJSProperty('naturalWidth', 960);
+  await expect(page.locator('.stderr')).toHaveText('100% <done>');
+});
