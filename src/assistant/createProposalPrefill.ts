@@ -1,6 +1,6 @@
 import type { ProposalPrefill } from '../navigation/routes';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from '../screens/board/proposalRules';
-import { convertToPlainText } from '../watch/convertToPlainText';
+import { convertToPlainText } from '../utils/convertToPlainText';
 
 /** The host refuses these in a card. Joiners and direction marks are ordinary text. */
 const INVISIBLE_CHARACTER = /(?![\n\t\u200c-\u200f])[\p{Cc}\p{Cf}\p{Cs}]/gu;

@@ -3,7 +3,7 @@ import { DEMO_HOST_NAME } from '../demo/demoIds';
 import { describeOrigin, flattenText } from '../screens/board/cardAppearance';
 import type { Session } from '../session/SessionManager';
 import { selectProjects } from '../store/boardSelectors';
-import { convertToPlainText } from './convertToPlainText';
+import { convertToPlainText } from '../utils/convertToPlainText';
 import {
   type Answer,
   CARD_STATUSES,
