@@ -13,7 +13,7 @@ function formatRange(start: number, count: number): string {
   return `${count === 0 ? start - 1 : start},${count}`;
 }
 
-export function formatHunk(hunk: StructuredPatchHunk): string {
+function formatHunk(hunk: StructuredPatchHunk): string {
   const oldRange = formatRange(hunk.oldStart, hunk.oldLines);
   const newRange = formatRange(hunk.newStart, hunk.newLines);
   return [`@@ -${oldRange} +${newRange} @@`, ...hunk.lines, ''].join('\n');

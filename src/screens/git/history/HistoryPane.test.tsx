@@ -22,7 +22,7 @@ test('a search lists the commits of an author', async () => {
   await tap('Search history');
   fireEvent.changeText(screen.getByLabelText('Message or author'), 'codex');
 
-  await waitFor(() => expect(screen.getAllByTestId('commit')).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByTestId('commit').length).toBe(2));
 });
 
 test('a commit shows its full message and its files', async () => {
