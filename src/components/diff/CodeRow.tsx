@@ -14,6 +14,7 @@ type CodeRowProps = {
   rowIndex: number;
   digitCount: number;
   language: string | undefined;
+  isHighlighted: boolean;
   styles: LineStyles;
   isSelected: boolean;
   onPress(rowIndex: number): void;

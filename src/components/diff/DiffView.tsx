@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import {
   type ReactElement,
   type ReactNode,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useMemo,
@@ -75,6 +76,8 @@ export function DiffView({
   const listRef = useRef<FlashListRef<DiffRow>>(null);
   const { fontScale } = useWindowDimensions();
   const language = useMemo(() => getLanguage(path), [path]);
+  // The first frame has plain text, so that highlighting never delays it.
+  const isHighlighted = useDeferredValue(true, false);
   const hunks = useMemo(() => patches.map(parseHunk), [patches]);
   const { expandedLines, expandRange } = useExpandedLines(patches, loadLines);
   const rows = useMemo(
@@ -124,6 +127,7 @@ export function DiffView({
         rowIndex={index}
         digitCount={digitCount}
         language={language}
+        isHighlighted={isHighlighted}
         styles={lineStyles}
         isSelected={index >= firstIndex && index <= lastIndex}
         onPress={toggleRow}

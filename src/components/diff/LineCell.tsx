@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Text, View } from 'react-native';
 
 import { formatCount } from '../../utils/text';
-import { getLineSegments, MAX_DISPLAYED_LENGTH, type Segment } from './lineSegments';
+import { formatText, getLineSegments, MAX_DISPLAYED_LENGTH, type Segment } from './lineSegments';
 import type { DiffLine } from './parseHunk';
 import type { LineStyles } from './useLineStyles';
 
@@ -13,6 +13,7 @@ type LineCellProps = {
   lineNumber: number | undefined;
   digitCount: number;
   language: string | undefined;
+  isHighlighted: boolean;
   styles: LineStyles;
 };
 
@@ -22,6 +23,7 @@ export const LineCell = memo(function LineCellContent({
   lineNumber,
   digitCount,
   language,
+  isHighlighted,
   styles,
 }: LineCellProps) {
   const { kind } = line;
@@ -43,7 +45,9 @@ export const LineCell = memo(function LineCellContent({
         {`${String(lineNumber).padStart(digitCount, '\u00a0')}\u00a0${MARKERS[kind]}\u00a0`}
       </Text>
       <Text style={styles.code}>
-        {getLineSegments(line, language).map(renderSegment)}
+        {isHighlighted
+          ? getLineSegments(line, language).map(renderSegment)
+          : formatText(line.text, line.counterpartText)}
         {omittedLength > 0 && (
           <Text style={styles.note}>{`\n… ${formatCount(omittedLength, 'more character')}`}</Text>
         )}

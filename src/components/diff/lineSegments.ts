@@ -23,7 +23,7 @@ function describeCharacter(character: string): string {
 }
 
 /** A final carriage return is shown only where it differs between a line and its counterpart. */
-function formatText(text: string, counterpartText = text): string {
+export function formatText(text: string, counterpartText = text): string {
   const content = counterpartText.endsWith('\r') ? text.replace(/\r$/, '') : text;
   return content
     .slice(0, MAX_DISPLAYED_LENGTH)
