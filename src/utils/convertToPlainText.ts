@@ -1,6 +1,6 @@
 import MarkdownIt, { type Token } from 'markdown-it';
 
-import { flattenText } from '../screens/board/cardAppearance';
+import { flattenText } from './text';
 
 const parser = new MarkdownIt();
 

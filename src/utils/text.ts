@@ -11,3 +11,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function countCharacters(text: string): number {
   return [...text].length;
 }
+
+/** Collapses white space, so that blank lines cannot push text out of a clamped preview. */
+export function flattenText(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}

@@ -1,6 +1,7 @@
 import type { AssistantMessage, CardPage, CardRead, ProjectRead } from '../api/generated';
 import { DEMO_HOST_NAME } from '../demo/demoIds';
-import { describeOrigin, flattenText } from '../screens/board/cardAppearance';
+import { flattenText } from '../utils/text';
+import { describeOrigin } from '../screens/board/cardAppearance';
 import type { Session } from '../session/SessionManager';
 import { selectProjects } from '../store/boardSelectors';
 import { convertToPlainText } from '../utils/convertToPlainText';

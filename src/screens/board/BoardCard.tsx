@@ -12,14 +12,9 @@ import { useAppSelector } from '../../store/hooks';
 import { applyOpacity, TINT_OPACITY } from '../../theme/palette';
 import { createCardSurface } from '../../theme/surfaces';
 import { createStyleHook } from '../../theme/useTheme';
-import { formatCount, joinMetadata } from '../../utils/text';
+import { flattenText, formatCount, joinMetadata } from '../../utils/text';
 import { formatAge } from '../../utils/time';
-import {
-  describeOrigin,
-  flattenText,
-  STATE_APPEARANCE,
-  WAITING_APPEARANCE,
-} from './cardAppearance';
+import { describeOrigin, STATE_APPEARANCE, WAITING_APPEARANCE } from './cardAppearance';
 import { CardButtons, hasCardButtons } from './CardButtons';
 
 type BoardCardProps = { cardId: string; isFocused?: boolean; onOpen(cardId: string): void };

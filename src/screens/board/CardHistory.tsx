@@ -6,7 +6,8 @@ import { Icon } from '../../components/Icon';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatTime } from '../../utils/time';
-import { describeEvent, flattenText, STATE_APPEARANCE } from './cardAppearance';
+import { flattenText } from '../../utils/text';
+import { describeEvent, STATE_APPEARANCE } from './cardAppearance';
 
 export function CardHistory({ card }: { card: CardRead }) {
   const now = useCurrentTime();

@@ -46,8 +46,3 @@ export function describeEvent(card: CardRead, event: CardEventRead): string {
   const isRedispatch = event.from === 'blocked' && event.to === 'approved';
   return isRedispatch ? 'Redispatched' : STATE_APPEARANCE[event.to].label;
 }
-
-/** Collapses white space, so that blank lines cannot push text out of a clamped preview. */
-export function flattenText(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}

@@ -9,9 +9,9 @@ import { TextButton } from '../../components/TextButton';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { selectAttentionCards } from '../../store/boardSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { joinMetadata } from '../../utils/text';
+import { flattenText, joinMetadata } from '../../utils/text';
 import { formatAge } from '../../utils/time';
-import { flattenText, getCardAppearance } from '../board/cardAppearance';
+import { getCardAppearance } from '../board/cardAppearance';
 
 const COLLAPSED_CARD_COUNT = 3;
 
