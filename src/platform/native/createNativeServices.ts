@@ -4,6 +4,7 @@ import axios from 'axios';
 import { Linking, Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 
+import { createChunkedStore } from '../createChunkedStore';
 import { generateKeyPair } from '../keyPair';
 import type { Services } from '../services';
 import { createNativeAssistantServices } from './createNativeAssistantServices';
@@ -29,7 +30,7 @@ export function createNativeServices(): Services {
     http: axios.create(),
     createSocket: (url, token) =>
       new WebSocket(url, undefined, { headers: { Authorization: `Bearer ${token}` } }),
-    storage: createAsyncStorage('moggy'),
+    storage: createChunkedStore(createAsyncStorage('moggy')),
     secureStore: keychainStore,
     generateKeyPair,
     haptics: {
