@@ -102,6 +102,20 @@ test('on a wide window, opening another file asks about unsaved changes', async 
   await expect(app.getText('notes.txt has unsaved changes')).toBeVisible();
 });
 
+test('on a wide window, switching to another section asks about unsaved changes', async ({
+  app,
+  files,
+  openFiles,
+}) => {
+  await app.page.setViewportSize({ width: 1180, height: 820 });
+  await openFiles('notes.txt');
+  await files.prependText('my ');
+
+  await app.selectTab('Board');
+
+  await expect(app.getText('notes.txt has unsaved changes')).toBeVisible();
+});
+
 test('a draft survives a lost connection and a restart', async ({
   app,
   host,

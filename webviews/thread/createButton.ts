@@ -1,18 +1,5 @@
+import { createElement } from '../dom';
 import { createIcon, type IconName } from './icons';
-
-type Child = Node | string | false | null | undefined;
-
-/** Strings become text nodes, never markup. Absent children are left out. */
-export function createElement<Tag extends keyof HTMLElementTagNameMap>(
-  tag: Tag,
-  className: string,
-  ...children: Child[]
-): HTMLElementTagNameMap[Tag] {
-  const element = document.createElement(tag);
-  element.className = className;
-  element.append(...children.filter(child => child instanceof Node || typeof child === 'string'));
-  return element;
-}
 
 type ButtonOptions = { className: string; label: string; icon?: IconName; onPress(): void };
 

@@ -2,7 +2,8 @@
 import type { ThreadEvent, ThreadUpdate } from '../../src/assistant/thread/threadProtocol';
 import { connectPage } from '../bridge';
 import { interceptLinks } from '../markdown/renderMarkdown';
-import { createButton, createElement } from './elements';
+import { createElement } from '../dom';
+import { createButton } from './createButton';
 import { renderItem } from './renderItem';
 import { ThreadScroller } from './ThreadScroller';
 import './thread.css';

@@ -7,7 +7,8 @@ import type {
 } from '../../src/assistant/thread/threadProtocol';
 import { highlightCode } from '../markdown/highlightCode';
 import { renderMarkdown } from '../markdown/renderMarkdown';
-import { createButton, createElement } from './elements';
+import { createElement } from '../dom';
+import { createButton } from './createButton';
 import { createIcon, type IconName } from './icons';
 
 type Send = (event: ThreadEvent) => void;

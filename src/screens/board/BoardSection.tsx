@@ -9,6 +9,7 @@ import { selectWaitingCount } from '../../store/boardSelectors';
 import { useAppSelector, useIsOnline } from '../../store/hooks';
 import { formatCount, joinMetadata } from '../../utils/text';
 import { useBranchName } from '../git/useBranchName';
+import { SectionFooter } from '../projects/SectionFooter';
 import type { SectionProps } from '../projects/sections';
 import { BoardColumns } from './BoardColumns';
 
@@ -19,7 +20,7 @@ function describeActivity(workingCount: number, waitingCount: number): string {
   return workingCount > 0 ? `${formatCount(workingCount, 'agent')} working` : 'No agent working';
 }
 
-export function BoardSection({ project, params, footer }: SectionProps) {
+export function BoardSection({ project, params }: SectionProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const projectId = project.id;
@@ -57,7 +58,7 @@ export function BoardSection({ project, params, footer }: SectionProps) {
     <Screen
       title={project.name}
       subtitle={joinMetadata(branchName, describeActivity(project.counts.inProgress, waitingCount))}
-      footer={footer}
+      footer={<SectionFooter />}
       actions={
         <>
           <CircleButton

@@ -1,24 +1,20 @@
 import { View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
-import { useStoredValue } from '../../store/hooks';
 import { GUTTER, RADII } from '../../theme/measures';
 import { createStyleHook } from '../../theme/useTheme';
 import { SplitView } from '../git/SplitView';
 import { FileBrowser } from './FileBrowser';
 import type { FileLocation } from './fileLocation';
 import { useLeaveConfirmation } from './useLeaveConfirmation';
+import { useOpenFile } from './useOpenFile';
 import { PaneFrame } from './viewer/FileFrames';
 import { FileView } from './viewer/FileView';
 
 /** The tree and the open file side by side. */
 export function SplitFileView({ projectId }: { projectId: string }) {
   const styles = useStyles();
-  const [location, storeLocation] = useStoredValue<FileLocation | undefined>(
-    'memory',
-    `openFile:${projectId}`,
-    undefined,
-  );
+  const [location, storeLocation] = useOpenFile(projectId);
   const confirmLeaving = useLeaveConfirmation(projectId, location?.path ?? '');
 
   function openFile(newLocation: FileLocation) {

@@ -9,6 +9,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useIsWide } from '../../hooks/useLayout';
 import { useStoredValue } from '../../store/hooks';
+import { SectionFooter } from '../projects/SectionFooter';
 import type { SectionProps } from '../projects/sections';
 import { describeBranch } from './describeBranch';
 import { getDiffHeader } from './diff/getDiffHeader';
@@ -30,7 +31,7 @@ const TABS = [
 
 type TabName = (typeof TABS)[number]['value'];
 
-export function GitSection({ project, footer }: SectionProps) {
+export function GitSection({ project }: SectionProps) {
   const projectId = project.id;
   const navigation = useNavigation();
   const isWide = useIsWide();
@@ -50,7 +51,7 @@ export function GitSection({ project, footer }: SectionProps) {
   const hasNoRepository = getErrorCode(error) === 'not_a_repository';
   if (status === undefined || hasNoRepository) {
     return (
-      <Screen title={project.name} footer={footer}>
+      <Screen title={project.name} footer={<SectionFooter />}>
         {hasNoRepository ? (
           <NoRepositoryState onRetry={refetch} />
         ) : (
@@ -108,7 +109,7 @@ export function GitSection({ project, footer }: SectionProps) {
 
   if (isWide && tab !== 'diff') {
     return (
-      <Screen {...header} actions={searchButton} footer={footer}>
+      <Screen {...header} actions={searchButton} footer={<SectionFooter />}>
         <SplitView
           list={
             <>
@@ -128,7 +129,13 @@ export function GitSection({ project, footer }: SectionProps) {
       onBack: showStatus,
     };
   return (
-    <Screen {...header} actions={searchButton} {...diffHeader} toolbar={tabs} footer={footer}>
+    <Screen
+      {...header}
+      actions={searchButton}
+      {...diffHeader}
+      toolbar={tabs}
+      footer={<SectionFooter />}
+    >
       {panes[tab]}
     </Screen>
   );

@@ -9,7 +9,6 @@ import { BoardSection } from '../board/BoardSection';
 import { FilesSection } from '../files/FilesSection';
 import { GitSection } from '../git/GitSection';
 import { TerminalSection } from '../terminal/TerminalSection';
-import { SectionSwitcher } from './SectionSwitcher';
 
 const SECTIONS = {
   board: BoardSection,
@@ -33,17 +32,6 @@ export function ProjectScreen({ route: { params }, navigation }: ScreenProps<'Pr
       </Screen>
     );
   }
-  const sectionName = params.section ?? 'board';
-  const Section = SECTIONS[sectionName];
-  const footer = (
-    <ScreenFooter>
-      <SectionSwitcher
-        selectedName={sectionName}
-        onSelect={section =>
-          navigation.setParams({ section, focusedCardId: undefined, agentId: undefined })
-        }
-      />
-    </ScreenFooter>
-  );
-  return <Section key={project.id} project={project} params={params} footer={footer} />;
+  const Section = SECTIONS[params.section ?? 'board'];
+  return <Section key={project.id} project={project} params={params} />;
 }

@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-
 import type { ProjectRead } from '../../api/generated';
 import type { RootStackParams } from '../../navigation/routes';
 
@@ -7,6 +5,4 @@ import type { RootStackParams } from '../../navigation/routes';
 export type SectionProps = {
   project: ProjectRead;
   params: RootStackParams['Project'];
-  /** The section switcher, to pass on to `Screen`. */
-  footer: ReactNode;
 };

@@ -13,6 +13,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import type { ScreenProps } from '../../navigation/routes';
 import { useIsOnline } from '../../store/hooks';
 import { GUTTER } from '../../theme/measures';
+import { SectionFooter } from '../projects/SectionFooter';
 import type { SectionProps } from '../projects/sections';
 import { PaneFooter } from './PaneFooter';
 import { TerminalPane } from './TerminalPane';
@@ -22,7 +23,7 @@ import { useTerminalTabs } from './useTerminalTabs';
 
 const SHORT_WINDOW_HEIGHT = 500;
 
-export function TerminalSection({ project, params, footer }: SectionProps) {
+export function TerminalSection({ project, params }: SectionProps) {
   const navigation = useNavigation<ScreenProps<'Project'>['navigation']>();
   const { showMenu } = useOverlays();
   const isOnline = useIsOnline();
@@ -90,7 +91,7 @@ export function TerminalSection({ project, params, footer }: SectionProps) {
       title="Terminal"
       subtitle={project.name}
       onBack={leaveTerminal}
-      footer={selectedTab ? undefined : footer}
+      footer={selectedTab ? undefined : <SectionFooter />}
       actions={
         selectedTab && (
           <>
