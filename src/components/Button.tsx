@@ -68,7 +68,12 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
-  regular: { minHeight: TOUCH_TARGET, paddingHorizontal: 14, borderRadius: RADII.button },
+  regular: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: RADII.button,
+  },
   large: { minHeight: 52, paddingHorizontal: 12, borderRadius: 26 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -51,7 +51,7 @@ def _collect_findings(settings: Settings) -> Iterator[Finding]:
             yield Finding("note", "shell", message)
     except MoggyError as error:
         yield Finding("FAIL", "shell", error.message)
-    yield _check_program(["git", "--version"], (2, 30), environment)
+    yield _check_program(["git", "--version"], (2, 31), environment)
     yield _check_program(["tmux", "-V"], (3, 2), environment)
     yield from _check_agents(settings, environment)
     yield from _check_database(settings)

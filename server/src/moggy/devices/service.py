@@ -4,6 +4,7 @@ import secrets
 import socket
 from collections.abc import Callable
 from datetime import timedelta
+from functools import lru_cache
 
 from jose import JWTError, jwt
 from sqlalchemy import bindparam, delete, select, update
@@ -26,6 +27,22 @@ def _create_expired_code_error() -> ForbiddenError:
     return ForbiddenError(
         "pairing_code_expired", "The pairing code has expired. Run `moggy pair` for a new one."
     )
+
+
+@lru_cache(maxsize=64)
+def _verify_token(token: str, secret: str) -> str:
+    """Return the token's device id. Tokens do not expire, so the result never changes."""
+    try:
+        claims = jwt.decode(
+            token,
+            secret,
+            algorithms=["HS256"],
+            audience=_TOKEN_AUDIENCE,
+            options={"require_aud": True, "require_sub": True},
+        )
+    except JWTError as error:
+        raise UnauthorizedError("unauthorized", "The device token is invalid.") from error
+    return str(claims["sub"])
 
 
 class DeviceService:
@@ -83,19 +100,10 @@ class DeviceService:
 
     def authenticate_token(self, token: str) -> str:
         """Return the id of the paired device that `token` names."""
-        try:
-            claims = jwt.decode(
-                token,
-                self.host_keys.token_secret,
-                algorithms=["HS256"],
-                audience=_TOKEN_AUDIENCE,
-                options={"require_aud": True, "require_sub": True},
-            )
-        except JWTError as error:
-            raise UnauthorizedError("unauthorized", "The device token is invalid.") from error
+        device_id = _verify_token(token, self.host_keys.token_secret)
         with self._database.engine.connect() as connection:
-            device_id = connection.scalar(_SELECT_DEVICE_ID, {"device_id": claims["sub"]})
-        if device_id is None:
+            paired_id = connection.scalar(_SELECT_DEVICE_ID, {"device_id": device_id})
+        if paired_id is None:
             raise UnauthorizedError("unauthorized", "The device token was revoked.")
         return device_id
 
