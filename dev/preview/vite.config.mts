@@ -25,7 +25,7 @@ export default defineConfig(({ mode }) => ({
     compileDependencyJsx(),
     react({
       include: [/\/(src|dev)\/.*\.tsx?$/, /react-native-keyboard-controller\/.*\.js/],
-      exclude: [/node_modules\/(?!react-native-keyboard-controller)/],
+      exclude: [/node_modules\/(?!react-native-keyboard-controller)/, /src\/generated\//],
       babel: { plugins: ['react-native-worklets/plugin'] },
     }),
     createHostProxy(),
