@@ -15,17 +15,18 @@ app = typer.Typer(
     no_args_is_help=True,
     add_completion=False,
     pretty_exceptions_enable=False,
+    rich_markup_mode=None,
 )
-app.command("serve")(serve.serve_host)
-app.command("pair")(devices.create_pairing_code)
+app.command("serve", short_help="Run the host that the app connects to.")(serve.serve_host)
+app.command("pair", short_help="Show the code that pairs a phone.")(devices.create_pairing_code)
 app.add_typer(projects.app, name="project")
 app.add_typer(devices.app, name="device")
 app.add_typer(cards.app, name="card")
 app.command("attach")(attach.attach_to_panes)
-app.command("doctor")(doctor.check_installation)
-app.add_typer(runs.report_app, name="report", rich_help_panel="For agents")
-app.command("mcp", rich_help_panel="For agents")(runs.serve_mcp)
-app.command("hook", rich_help_panel="For agents")(runs.run_hook)
+app.command("doctor", short_help="Check this computer's set-up.")(doctor.check_installation)
+app.add_typer(runs.report_app, name="report")
+app.command("mcp", short_help="For agents: serve the report and propose tools.")(runs.serve_mcp)
+app.command("hook", short_help="For agents: receive a lifecycle event.")(runs.run_hook)
 app.command("exec-run", hidden=True)(runs.run_launcher)
 
 

@@ -1,3 +1,4 @@
+import io
 import json
 import os
 from typing import Annotated
@@ -12,7 +13,6 @@ from moggy.core_services import create_core_services
 from moggy.errors import ForbiddenError, InvalidInputError, NotFoundError
 from moggy.settings import load_settings
 
-SHORT_ID_LENGTH = 8
 
 app = typer.Typer(help="List and revoke paired devices.", no_args_is_help=True)
 
@@ -36,12 +36,20 @@ def create_pairing_code(
     # segno takes over 1 MiB, which `moggy serve` must not load.
     import segno
 
-    segno.make(f"moggy://pair?{urlencode(fields)}").terminal(compact=True)
+    _print_qr_code(f"moggy://pair?{urlencode(fields)}")
     typer.echo(f"\nAddress  {reachability.url}")
     typer.echo(f"Code     {pairing_code.code}  (works once, for 5 minutes)\n")
     typer.echo(reachability.advice)
     if not reachability.is_host_running:
         typer.echo("The host is not running. Start it with `moggy serve`.")
+
+
+def _print_qr_code(content: str) -> None:
+    drawing = io.StringIO()
+    segno.make(content).terminal(drawing, compact=True)
+    for line in drawing.getvalue().splitlines():
+        # A light terminal theme would invert the code, which not every scanner reads.
+        typer.secho(line, fg=typer.colors.BRIGHT_WHITE, bg=typer.colors.BLACK)
 
 
 @app.command("list")
@@ -53,7 +61,7 @@ def list_devices() -> None:
         return
     rows = [
         (
-            device.id[:SHORT_ID_LENGTH],
+            device.short_id,
             device.name,
             f"{device.paired_at.astimezone():%Y-%m-%d %H:%M}",
             f"{device.last_seen_at.astimezone():%Y-%m-%d %H:%M}",
@@ -72,7 +80,7 @@ def revoke_device(
     matches = [
         candidate
         for candidate in core.devices.list_devices()
-        if device in (candidate.id, candidate.id[:SHORT_ID_LENGTH], candidate.name)
+        if device in (candidate.id, candidate.short_id, candidate.name)
     ]
     if not matches:
         raise NotFoundError(

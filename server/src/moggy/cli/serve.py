@@ -15,13 +15,16 @@ def serve_host(
     host: Annotated[
         str | None,
         typer.Option(
+            metavar="ADDRESS",
             help="One more address to listen on, such as this computer's LAN address. Traffic to "
-            "it is not encrypted, so use it only on a network that you trust."
+            "it is not encrypted, so use it only on a network that you trust.",
         ),
     ] = None,
     port: Annotated[
         int | None,
-        typer.Option(min=0, max=65535, show_default=str(DEFAULT_PORT), help="The TCP port."),
+        typer.Option(
+            min=0, max=65535, metavar="PORT", help=f"The TCP port. Default: {DEFAULT_PORT}."
+        ),
     ] = None,
 ) -> None:
     """Serve the app on loopback and on a Tailscale or NetBird interface."""

@@ -11,7 +11,6 @@ from moggy.notifications.schemas import CardReference, NotificationKind, Notific
 _MAX_SUBTITLE_BYTES = 80
 _MAX_BODY_BYTES = 360
 _WHITESPACE_OR_CONTROL = re.compile(r"[\s\x00-\x1f\x7f-\x9f]+")
-_SHORT_DEVICE_ID_LENGTH = 8
 
 
 def create_card_payload(card: Card, kind: NotificationKind) -> NotificationPayload:
@@ -40,7 +39,7 @@ def create_pairing_payload(device: Device) -> NotificationPayload:
         title="A new device was paired",
         body=(
             f"“{device.name}” can now control your computer. If that wasn’t you, "
-            f"run “moggy device revoke {device.id[:_SHORT_DEVICE_ID_LENGTH]}” there."
+            f"run “moggy device revoke {device.short_id}” there."
         ),
         created_at=get_current_time(),
     )
