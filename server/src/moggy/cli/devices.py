@@ -13,7 +13,6 @@ from moggy.core_services import create_core_services
 from moggy.errors import ForbiddenError, InvalidInputError, NotFoundError
 from moggy.settings import load_settings
 
-
 app = typer.Typer(help="List and revoke paired devices.", no_args_is_help=True)
 
 
@@ -33,9 +32,6 @@ def create_pairing_code(
         expires_at = pairing_code.expires_at.isoformat().replace("+00:00", "Z")
         typer.echo(json.dumps(fields | {"expiresAt": expires_at}))
         return
-    # segno takes over 1 MiB, which `moggy serve` must not load.
-    import segno
-
     _print_qr_code(f"moggy://pair?{urlencode(fields)}")
     typer.echo(f"\nAddress  {reachability.url}")
     typer.echo(f"Code     {pairing_code.code}  (works once, for 5 minutes)\n")
@@ -45,6 +41,9 @@ def create_pairing_code(
 
 
 def _print_qr_code(content: str) -> None:
+    # segno takes over 1 MiB, which `moggy serve` must not load.
+    import segno
+
     drawing = io.StringIO()
     segno.make(content).terminal(drawing, compact=True)
     for line in drawing.getvalue().splitlines():
