@@ -4,6 +4,12 @@ import { defineConfig } from '@playwright/test';
 
 const PREVIEW_PORT = process.env.MOGGY_TEST_PREVIEW_PORT ?? '4173';
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+const CHROMIUM_ARGUMENTS = [
+  '--disable-quic',
+  '--disable-gpu',
+  // Chromium misroutes touches on a frame in another process, such as a WebView's stand-in.
+  '--disable-site-isolation-trials',
+];
 
 function findChromium(): string {
   return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
@@ -23,7 +29,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     permissions: ['clipboard-read', 'clipboard-write'],
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic', '--disable-gpu'] },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
   webServer: {
     command: `npx vite preview dev/preview --port ${PREVIEW_PORT} --strictPort`,
