@@ -36,14 +36,12 @@ module.exports = {
   overrides: [
     {
       files: ['src/**'],
-      excludedFiles: ['**/*.test.*'],
       rules: {
         'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, NATIVE_ADAPTER_IMPORTS] }],
       },
     },
     {
       files: ['src/{api,components,hooks,platform,session,store,theme,utils}/**'],
-      excludedFiles: ['**/*.test.*'],
       rules: {
         'no-restricted-imports': [
           'error',
@@ -53,7 +51,6 @@ module.exports = {
     },
     {
       files: ['src/platform/native/**', 'index.js'],
-      excludedFiles: ['**/*.test.*'],
       rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
     },
     {

@@ -22,7 +22,7 @@ const ESM_PACKAGES = [
 
 const PROJECT_CONFIG = {
   preset: '@react-native/jest-preset',
-  roots: ['src'],
+  roots: ['src', '__tests__'],
   resolver: 'react-native-reanimated/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['./dev/testing/setup.js'],
@@ -38,7 +38,7 @@ module.exports = {
       displayName: 'android',
       globals: { EXPECTED_PLATFORM: 'android' },
       haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
-      testMatch: ['**/src/App.test.tsx'],
+      testMatch: ['**/__tests__/App.test.tsx'],
     },
   ],
 };
