@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput, useWindowDimensions } from 'react-native';
 
 import { useCreateCardMutation } from '../../api/generated';
 import { describeError } from '../../api/HostError';
@@ -13,9 +13,13 @@ import { TextField } from '../../components/TextField';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectProject } from '../../store/boardSelectors';
 import { useAppSelector, useIsOnline } from '../../store/hooks';
+import { ASSISTANT_BUTTON_SIZE } from '../../theme/measures';
 import { AgentPicker } from './AgentPicker';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH, validateProposal } from './proposalRules';
 import { useProposalDraft } from './useProposalDraft';
+
+/** In a shorter window, the submit button rests at the height of the cat button. */
+const MIN_FULL_FORM_HEIGHT = 740;
 
 export function NewProposalScreen({ route, navigation }: ScreenProps<'NewProposal'>) {
   const { projectId, prefill } = route.params;
@@ -25,6 +29,7 @@ export function NewProposalScreen({ route, navigation }: ScreenProps<'NewProposa
   const [createCard, { isLoading, error }] = useCreateCardMutation();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const descriptionRef = useRef<TextInput>(null);
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_FORM_HEIGHT;
   const errors = validateProposal(draft.title, draft.description);
 
   async function submitProposal() {
@@ -87,6 +92,7 @@ export function NewProposalScreen({ route, navigation }: ScreenProps<'NewProposa
           isBusy={isLoading}
           isDisabled={!isOnline}
           onPress={submitProposal}
+          style={isShortWindow && styles.besideCat}
         />
         <AppText variant="metadata" color="mutedText" style={styles.footnote}>
           Nothing runs until you approve the card.
@@ -98,5 +104,6 @@ export function NewProposalScreen({ route, navigation }: ScreenProps<'NewProposa
 
 const styles = StyleSheet.create({
   content: { gap: 18, paddingTop: 16 },
+  besideCat: { marginRight: ASSISTANT_BUTTON_SIZE + 10 },
   footnote: { marginTop: -8, textAlign: 'center' },
 });
