@@ -141,6 +141,8 @@ const injectedRtkApi = api.injectEndpoints({
       query: queryArg => ({
         url: `/git/diff`,
         params: {
+          listedAs: queryArg.listedAs,
+          oldPath: queryArg.oldPath,
           projectId: queryArg.projectId,
           path: queryArg.path,
           staged: queryArg.staged,
@@ -504,6 +506,8 @@ export type GetGitLineCountsApiArg = {
 };
 export type GetGitDiffApiResponse = /** status 200 Successful Response */ FileDiff;
 export type GetGitDiffApiArg = {
+  listedAs?: ('added' | 'untracked') | null;
+  oldPath?: string | null;
   projectId: string;
   path: string;
   staged?: boolean;

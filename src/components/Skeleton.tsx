@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { type DimensionValue, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { type DimensionValue, type StyleProp, View, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -11,6 +11,20 @@ import { RADII } from '../theme/measures';
 import { createCardSurface } from '../theme/surfaces';
 import { createStyleHook } from '../theme/useTheme';
 
+type PulseProps = { style: StyleProp<ViewStyle>; children: ReactNode };
+
+/** Marks `children` as placeholders for content that is loading. */
+export function Pulse({ style, children }: PulseProps) {
+  const opacity = useSharedValue(1);
+  useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View role="progressbar" aria-label="Loading" style={[style, pulseStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
+
 type SkeletonProps = {
   itemCount: number;
   /** The width of each text line in an item. */
@@ -20,11 +34,8 @@ type SkeletonProps = {
 /** Pulsing cards in the shape of the rows that are loading. */
 export function Skeleton({ itemCount, lineWidths }: SkeletonProps) {
   const styles = useStyles();
-  const opacity = useSharedValue(1);
-  useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View role="progressbar" aria-label="Loading" style={[styles.list, pulseStyle]}>
+    <Pulse style={styles.list}>
       {Array.from({ length: itemCount }, (_, itemIndex) => (
         <View key={itemIndex} style={styles.item}>
           {lineWidths.map((width, lineIndex) => (
@@ -32,7 +43,7 @@ export function Skeleton({ itemCount, lineWidths }: SkeletonProps) {
           ))}
         </View>
       ))}
-    </Animated.View>
+    </Pulse>
   );
 }
 

@@ -48,6 +48,8 @@ function configureAppStore(connection: HostConnection, storage: KeyValueStore | 
         immutableCheck: false,
         serializableCheck: false,
       }).concat(api.middleware),
+    // By default a response waits for the next animation frame before it renders.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }
 

@@ -181,3 +181,19 @@ def test_turn_that_ended_as_the_host_stopped_is_recorded_at_start(
     restarted_host = start_host()
 
     assert list(map(list_changed_paths, list_runs(restarted_host, card))) == [["a.txt"]]
+
+
+def test_lost_opening_snapshot_is_a_failure_and_lists_no_files(desk, host, run_card, settings):
+    desk.commit_files({"untouched": "1\n"})
+
+    card = run_card(f"rm '{settings.data_directory}'/snapshots/*/start.index")
+
+    assert [(run["state"], run["files"]) for run in list_runs(host, card)] == [("failed", [])]
+
+
+def test_run_that_resolves_a_conflict_lists_the_file(desk, host, run_card):
+    desk.start_conflicted_merge()
+
+    [run] = list_runs(host, run_card("echo resolved > a.txt"))
+
+    assert list_changed_paths(run) == ["a.txt"]

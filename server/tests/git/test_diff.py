@@ -237,3 +237,49 @@ def test_path_outside_the_project_is_refused(desk, api, path):
     (desk.directory / "link").symlink_to("..")
 
     assert api.get("diff", path=path).status_code == 403
+
+
+@pytest.mark.parametrize("path", ["new.txt", "-", "[a]*.txt", "a\nb.txt"])
+@pytest.mark.parametrize("content", ["1\r\n2", "", "\0"])
+def test_untracked_file_has_the_same_diff_with_its_listing(desk, api, path, content):
+    desk.commit_files({".gitattributes": "* text=auto\n"})
+    desk.write_files({path: content})
+
+    diff = api.read("diff", path=path, listedAs="untracked")
+
+    assert diff == api.read("diff", path=path)
+    assert diff["change"] == "added"
+
+
+def test_untracked_file_is_shown_as_git_add_would_store_it(desk, api):
+    desk.run_git("config", "filter.upper.clean", "tr a-z A-Z")
+    desk.write_files({".gitattributes": "*.txt text filter=upper\n", "new.txt": "one\r\n"})
+
+    assert api.read("diff", path="new.txt", listedAs="untracked")["hunks"] == [
+        "@@ -0,0 +1 @@\n+ONE"
+    ]
+
+
+def test_renamed_file_has_the_same_diff_with_its_listing(desk, api):
+    desk.commit_files({"old.txt": NUMBERED_LINES})
+    desk.run_git("mv", "old.txt", "new.txt")
+    desk.stage_files({"new.txt": TWO_HUNK_LINES})
+
+    diff = api.read("diff", path="new.txt", staged=True, oldPath="old.txt")
+
+    assert diff == api.read("diff", path="new.txt", staged=True)
+
+
+@pytest.mark.parametrize("listing", [{"listedAs": "added"}, {"oldPath": "missing.txt"}])
+def test_outdated_listing_is_ignored(desk, api, listing):
+    desk.commit_files({"a.txt": "1\n"})
+    desk.stage_files({"a.txt": "2\n"})
+
+    assert api.read("diff", path="a.txt", staged=True, **listing)["change"] == "modified"
+
+
+def test_listing_does_not_open_a_file_outside_the_project(desk, api, tmp_path):
+    (tmp_path / "private.txt").write_text("1\n")
+    (desk.directory / "link").symlink_to(tmp_path)
+
+    assert api.get("diff", path="link/private.txt", listedAs="untracked").status_code == 403

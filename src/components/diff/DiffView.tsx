@@ -18,7 +18,7 @@ import { createExcerpt, type Excerpt } from './createExcerpt';
 import { GapExpander } from './GapExpander';
 import { HorizontalScroller, Pinned } from './HorizontalScroller';
 import { HunkHeader } from './HunkHeader';
-import { parseHunk } from './parseHunk';
+import { type Hunk, parseHunk } from './parseHunk';
 import { SelectionBar } from './SelectionBar';
 import { getLanguage } from './syntax';
 import { type LineLoader, useExpandedLines } from './useExpandedLines';
@@ -33,6 +33,9 @@ const MAX_UNWRAPPED_LENGTH = 400;
 // By default the list fills its first screen two rows at a time, with a layout for each batch.
 const FIRST_DRAW = { initialDrawBatchSize: 50 };
 const DRAW_DISTANCE = 250;
+/** Either count fills the tallest tablet. */
+const FIRST_SCREEN_HUNK_COUNT = 12;
+const FIRST_SCREEN_LINE_COUNT = 70;
 
 export type DiffViewProps = {
   /** Selects the syntax colours. */
@@ -56,6 +59,12 @@ export type DiffViewProps = {
   bottomInset?: number;
 };
 
+function parseFirstScreen(patches: readonly string[]): Hunk[] {
+  return patches
+    .slice(0, FIRST_SCREEN_HUNK_COUNT)
+    .map(patch => parseHunk(patch, FIRST_SCREEN_LINE_COUNT));
+}
+
 /** One file's diff as virtualized native rows. It fills its parent. */
 export function DiffView({
   path,
@@ -76,9 +85,12 @@ export function DiffView({
   const listRef = useRef<FlashListRef<DiffRow>>(null);
   const { fontScale } = useWindowDimensions();
   const language = useMemo(() => getLanguage(path), [path]);
-  // The first frame has plain text, so that highlighting never delays it.
-  const isHighlighted = useDeferredValue(true, false);
-  const hunks = useMemo(() => patches.map(parseHunk), [patches]);
+  // The first frame has one screen of plain text, so its cost is the same for every diff.
+  const isFirstFrame = useDeferredValue(false, true);
+  const hunks = useMemo(
+    () => (isFirstFrame ? parseFirstScreen(patches) : patches.map(patch => parseHunk(patch))),
+    [patches, isFirstFrame],
+  );
   const { expandedLines, expandRange } = useExpandedLines(patches, loadLines);
   const rows = useMemo(
     () => buildRows(hunks, { isSideBySide, expandedLines, oldLineCount }),
@@ -127,7 +139,7 @@ export function DiffView({
         rowIndex={index}
         digitCount={digitCount}
         language={language}
-        isHighlighted={isHighlighted}
+        isHighlighted={!isFirstFrame}
         styles={lineStyles}
         isSelected={index >= firstIndex && index <= lastIndex}
         onPress={toggleRow}
@@ -146,7 +158,7 @@ export function DiffView({
           getItemType={row => row.type}
           overrideProps={FIRST_DRAW}
           drawDistance={DRAW_DISTANCE}
-          stickyHeaderIndices={hunkRowIndexes}
+          stickyHeaderIndices={isFirstFrame ? undefined : hunkRowIndexes}
           ListHeaderComponent={header && <Pinned>{header}</Pinned>}
           ListFooterComponent={footer && <Pinned>{footer}</Pinned>}
           contentContainerStyle={{ paddingBottom: bottomInset }}

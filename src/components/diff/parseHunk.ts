@@ -43,9 +43,9 @@ function linkCounterparts({ deletedLines, addedLines }: ChangeBlock): void {
   });
 }
 
-/** Parses one hunk of a unified diff, from its "@@" line on. */
-export function parseHunk(patch: string): Hunk {
-  const [header = '', ...patchLines] = patch.split('\n');
+/** Parses one hunk of a unified diff, from its "@@" line on, up to `maxLineCount` lines. */
+export function parseHunk(patch: string, maxLineCount?: number): Hunk {
+  const [header = '', ...patchLines] = patch.split('\n', maxLineCount);
   const match = HEADER_PATTERN.exec(header);
   if (match === null) {
     throw new Error(`patch does not start with a unified hunk header: ${header}`);
@@ -87,9 +87,9 @@ export function parseHunk(patch: string): Hunk {
   return {
     heading,
     oldStart,
-    oldEnd: oldNumber,
+    oldEnd: oldStart + Number(match[2] ?? 1),
     newStart,
-    newEnd: newNumber,
+    newEnd: newStart + Number(match[4] ?? 1),
     parts,
     maxLineLength,
   };

@@ -52,7 +52,7 @@ class CardChangeService:
         self._snapshots_directory = snapshots_directory
 
     def record_start(self, run: Run) -> None:
-        """Take the first tree of the run's current attempt, unless that has been done."""
+        """Take the first snapshot of the run's current attempt, unless that has been done."""
         # A turn that the user starts after the card is done is not the card's work.
         if not (run.holds_slot and run.controls_card) or self._has_current_snapshot(run):
             return
@@ -68,7 +68,7 @@ class CardChangeService:
                 repository = self._open_repository(run)
             except NotARepositoryError:
                 return
-            snapshot.start_tree_id = write_snapshot(repository, self._get_directory(snapshot))
+            write_snapshot(repository, self._get_directory(snapshot), "start")
         with self._database.begin() as session:
             session.add(snapshot)
 
@@ -77,15 +77,16 @@ class CardChangeService:
             snapshot = session.scalar(
                 select(RunSnapshot).where(RunSnapshot.run_id == run.id, _IS_RUNNING)
             )
-        if snapshot is None or snapshot.start_tree_id is None:
+        if snapshot is None:
             return
         with self._record_failure(snapshot):
             repository = self._open_repository(run)
             directory = self._get_directory(snapshot)
-            end_tree_id = write_snapshot(repository, directory)
-            files = store_difference(repository, directory, snapshot.start_tree_id, end_tree_id)
-            snapshot.end_tree_id = end_tree_id
-            snapshot.files = [file.model_dump(mode="json") for file in files]
+            write_snapshot(repository, directory, "end")
+            difference = store_difference(repository, directory)
+            snapshot.start_tree_id = difference.start_tree_id
+            snapshot.end_tree_id = difference.end_tree_id
+            snapshot.files = [file.model_dump(mode="json") for file in difference.files]
             snapshot.state = SnapshotState.RECORDED
         with self._database.begin() as session:
             session.add(snapshot)

@@ -57,11 +57,14 @@ class Comparison:
     """Two versions of a tree, as the git command that compares them."""
 
     command: tuple[str, ...]
+    allowed_exit_statuses: tuple[int, ...] = (0,)
 
 
 # For a conflicted file, `--ours` gives a plain patch instead of a combined one.
 UNSTAGED = Comparison(("diff", "--ours"))
 STAGED = Comparison(("diff", "--cached"))
+# Compares two paths. Exit status 1 means that they differ.
+OUTSIDE_INDEX = Comparison(("diff", "--no-index"), allowed_exit_statuses=(0, 1))
 
 
 def compare_with_parent(commit_hash: str) -> Comparison:
@@ -106,6 +109,7 @@ def run_diff(
         "--",
         *paths,
         config=DIFF_CONFIG,
+        allowed_exit_statuses=comparison.allowed_exit_statuses,
         max_output_bytes=max_output_bytes,
     )
 

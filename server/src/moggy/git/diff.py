@@ -17,7 +17,7 @@ from moggy.git.changed_files import (
 )
 from moggy.git.errors import StaleDiffError
 from moggy.git.file_content import Side, read_byte_count, read_content
-from moggy.git.file_patch import FilePatch, read_file_patch
+from moggy.git.file_patch import FilePatch, Listing, read_file_patch, read_listed_patch
 from moggy.git.patch import MAX_PATCH_BYTES, count_changed_lines
 from moggy.git.repository import Repository
 from moggy.git.schemas import DiffContext, DiffImage, DiffKind, FileDiff, GitChange
@@ -33,8 +33,11 @@ _IMAGE_MEDIA_TYPES = {
 }
 
 
-def read_diff(repository: Repository, comparison: Comparison, client_path: str) -> FileDiff:
-    patch = read_file_patch(repository, comparison, repository.get_repository_path(client_path))
+def read_diff(
+    repository: Repository, comparison: Comparison, client_path: str, listing: Listing
+) -> FileDiff:
+    path = repository.get_repository_path(client_path)
+    patch = read_listed_patch(repository, comparison, path, listing)
     if patch is None:
         return FileDiff(
             path=client_path, change=GitChange.MODIFIED, kind=DiffKind.UNCHANGED, revision=""

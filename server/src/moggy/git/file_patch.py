@@ -1,12 +1,15 @@
 """Reads one file's patch from git."""
 
 import hashlib
+import os
 from dataclasses import dataclass, replace
 from functools import cached_property
 from itertools import chain
+from pathlib import Path
 
 from moggy.git.changed_files import (
     ABSENT_MODE,
+    OUTSIDE_INDEX,
     SUBMODULE_MODE,
     UNSTAGED,
     Comparison,
@@ -21,7 +24,7 @@ from moggy.git.patch import MAX_PATCH_BYTES, PatchSection, split_patch, truncate
 from moggy.git.porcelain import split_records
 from moggy.git.process_output import ProcessOutput
 from moggy.git.repository import Repository
-from moggy.git.schemas import GitConflict
+from moggy.git.schemas import GitConflict, ListedAs
 from moggy.paths import resolve_project_path
 
 _PATCH_OPTIONS = (
@@ -68,6 +71,15 @@ class FilePatch:
         return hashlib.sha256(b"\n".join((*parts, *self.hunks))).hexdigest()
 
 
+@dataclass(frozen=True)
+class Listing:
+    """What a status, a commit or a snapshot told the client about a file."""
+
+    listed_as: ListedAs | None = None
+    # A client path.
+    old_path: str | None = None
+
+
 def read_file_patch(repository: Repository, comparison: Comparison, path: str) -> FilePatch | None:
     """Return None if the file at the repository path `path` does not differ."""
     patch = _run_patch_command(repository, comparison, path)
@@ -78,6 +90,23 @@ def read_file_patch(repository: Repository, comparison: Comparison, path: str) -
     if patch.change.code == "U":
         return _read_conflict_patch(repository, comparison, patch)
     return patch
+
+
+def read_listed_patch(
+    repository: Repository, comparison: Comparison, path: str, listing: Listing
+) -> FilePatch | None:
+    """Like `read_file_patch`, but trusts `listing`, which spares up to three processes."""
+    patch = None
+    if listing.old_path is not None:
+        old_path = repository.get_repository_path(listing.old_path)
+        patch = _run_patch_command(repository, comparison, path, old_path)
+    elif listing.listed_as == "added":
+        patch = _run_patch_command(repository, comparison, path)
+    elif listing.listed_as == "untracked" and comparison is UNSTAGED:
+        patch = _read_regular_file_patch(repository, path)
+    if patch and patch.change.code == ("A" if listing.old_path is None else "R"):
+        return patch
+    return read_file_patch(repository, comparison, path)
 
 
 def _run_patch_command(
@@ -146,8 +175,7 @@ def _read_conflict_patch(
 
 
 def _read_untracked_patch(repository: Repository, path: str) -> FilePatch | None:
-    client_path = repository.get_client_path(path)
-    resolve_project_path(repository.project_directory, client_path, follow_final_symlink=False)
+    _locate_working_file(repository, path)
     output = repository.git.run("ls-files", "-z", "--others", "--exclude-standard", "--", path)
     untracked_paths = split_records(output.stdout)
     if f"{path}/" in untracked_paths:  # A nested repository.
@@ -155,8 +183,29 @@ def _read_untracked_patch(repository: Repository, path: str) -> FilePatch | None
     return _read_whole_file_patch(repository, path) if path in untracked_paths else None
 
 
+def _locate_working_file(repository: Repository, path: str) -> Path:
+    """Raises `ForbiddenError` if a symlinked directory leads out of the project."""
+    client_path = repository.get_client_path(path)
+    return resolve_project_path(
+        repository.project_directory, client_path, follow_final_symlink=False
+    )
+
+
+def _read_regular_file_patch(repository: Repository, path: str) -> FilePatch | None:
+    """Return None for a file that `diff --no-index` would misread or take too long to read."""
+    file_path = _locate_working_file(repository, path)
+    # It would follow a symlink to a directory, and read standard input for `-`.
+    is_supported = path != "-" and file_path.is_file() and not file_path.is_symlink()
+    if not is_supported or get_large_file_signature(repository, path):
+        return None
+    options = ("--raw", *_PATCH_OPTIONS)
+    output = run_diff(repository, OUTSIDE_INDEX, options, (os.devnull, path), MAX_PATCH_BYTES)
+    return _parse_file_patch(output, path)
+
+
 def _read_whole_file_patch(repository: Repository, path: str) -> FilePatch | None:
-    # `diff --no-index` would follow a symlink to a directory, and read standard input for `-`.
+    if patch := _read_regular_file_patch(repository, path):
+        return patch
     with use_empty_index(repository) as empty_repository:
         empty_repository.git.run(
             *("add", "--intent-to-add", "--force", "--", path), config=TEMPORARY_INDEX_CONFIG

@@ -23,12 +23,16 @@ def use_empty_index(repository: Repository) -> Iterator[Repository]:
 
 @contextmanager
 def use_index_copy(repository: Repository) -> Iterator[Repository]:
-    with use_empty_index(repository) as copy:
-        # git compares the index's mtime with each file's, so the copy keeps it.
-        with suppress(FileNotFoundError):
-            index_path = Path(str(copy.git.overrides["GIT_INDEX_FILE"]))
-            shutil.copy2(repository.git_directory / "index", index_path)
-        yield copy
+    with tempfile.TemporaryDirectory(prefix="moggy-index-") as directory:
+        yield copy_index(repository, Path(directory, "index"))
+
+
+def copy_index(repository: Repository, index_path: Path) -> Repository:
+    """Return `repository` with a copy of its index at `index_path`."""
+    # git compares the index's mtime with each file's, so the copy keeps it.
+    with suppress(FileNotFoundError):
+        shutil.copy2(repository.git_directory / "index", index_path)
+    return repository.override_variables(GIT_INDEX_FILE=str(index_path))
 
 
 def add_paths(repository: Repository, paths: Collection[str], config: tuple[str, ...] = ()) -> None:

@@ -8,7 +8,7 @@ from moggy.git.schemas import SnapshotState
 
 
 class RunSnapshot(Base):
-    """The project's trees at the start and at the end of one attempt of a run."""
+    """The files that one attempt of a run changed, as they were at its start and at its end."""
 
     __tablename__ = "run_snapshots"
 

@@ -15,6 +15,7 @@ from moggy.git.dependencies import (
     WriterDependency,
 )
 from moggy.git.file_content import Side
+from moggy.git.file_patch import Listing
 from moggy.git.patch import MAX_PATCH_LINE_COUNT
 from moggy.git.repository import Repository
 from moggy.git.schemas import (
@@ -33,6 +34,7 @@ from moggy.git.schemas import (
     GitLineCountList,
     GitStatus,
     HunkRequest,
+    ListedAs,
     RequestId,
     StageRequest,
     UnstageRequest,
@@ -91,9 +93,16 @@ async def get_git_line_counts(repository: RepositoryDependency) -> GitLineCountL
 
 
 @router.get("/git/diff")
-async def get_git_diff(target: DiffTargetDependency) -> FileDiff:
-    """One file's unstaged changes, or its changes in the index, a commit or a snapshot."""
-    return await target.read(diff.read_diff)
+async def get_git_diff(
+    target: DiffTargetDependency,
+    listed_as: Annotated[ListedAs | None, Query(alias="listedAs")] = None,
+    old_path: Annotated[ClientPath | None, Query(alias="oldPath")] = None,
+) -> FileDiff:
+    """One file's unstaged changes, or its changes in the index, a commit or a snapshot.
+
+    `listedAs` and `oldPath` repeat what the list of files said, which makes the answer faster.
+    """
+    return await target.read(diff.read_diff, Listing(listed_as, old_path))
 
 
 @router.get("/git/diff/context")

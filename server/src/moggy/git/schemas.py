@@ -14,6 +14,7 @@ MAX_COMMIT_MESSAGE_LENGTH = 500
 
 CommitHash = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{4,64}$")]
 RequestId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,64}$")]
+ListedAs = Literal["added", "untracked"]
 CommitMessage = Annotated[
     StorableText,
     StringConstraints(min_length=1, max_length=MAX_COMMIT_MESSAGE_LENGTH),

@@ -8,12 +8,13 @@ import { Touchable } from '../../../components/Touchable';
 import { BAR_FONT_SCALE_LIMIT, TOUCH_TARGET } from '../../../theme/measures';
 import { ChangedFileList } from '../ChangedFileList';
 import { gitApi } from '../gitApi';
-import { LoadingState } from '../LoadingState';
 import { SplitView } from '../SplitView';
 import { DiffFrame } from './DiffFrame';
+import { DiffLoadingState } from './DiffLoadingState';
 import { FileDiffContent } from './FileDiffContent';
 import { FileNavigator, getFilePosition } from './FileNavigator';
 import { getDiffHeader } from './getDiffHeader';
+import { getListing } from './getListing';
 import { useHasRoomForList } from './useDiffPreferences';
 
 type RecordedDiffScreenProps = {
@@ -36,9 +37,10 @@ export function RecordedDiffScreen({
 }: RecordedDiffScreenProps) {
   const { projectId, path } = target;
   const hasRoomForList = useHasRoomForList();
-  const { currentData: diff, error, refetch } = gitApi.useGetGitDiffQuery(target);
   const projectFiles = files.filter(file => !file.isOutsideProject);
   const openFile = projectFiles.find(file => file.path === path);
+  const listedTarget = { ...target, ...(openFile && getListing(openFile)) };
+  const { currentData: diff, error, refetch } = gitApi.useGetGitDiffQuery(listedTarget);
   const position = getFilePosition(projectFiles, openFile, file => onSelect(file.path));
 
   const labelText = (
@@ -70,7 +72,7 @@ export function RecordedDiffScreen({
       {diff ? (
         <FileDiffContent key={path} target={target} diff={diff} bottomInset={8} />
       ) : (
-        <LoadingState error={error} onRetry={refetch} />
+        <DiffLoadingState error={error} onRetry={refetch} />
       )}
     </DiffFrame>
   );

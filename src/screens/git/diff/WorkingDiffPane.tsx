@@ -11,13 +11,14 @@ import { useIsOnline } from '../../../store/hooks';
 import { GUTTER, TOUCH_TARGET } from '../../../theme/measures';
 import { applyOpacity, TINT_OPACITY } from '../../../theme/palette';
 import { createStyleHook } from '../../../theme/useTheme';
-import { LoadingState } from '../LoadingState';
 import { useIsBesideList } from '../SplitView';
 import { useIndexUpdate } from '../status/useIndexUpdate';
 import { DiffFrame } from './DiffFrame';
+import { DiffLoadingState } from './DiffLoadingState';
 import { FileDiffContent } from './FileDiffContent';
 import { FileNavigator, type FilePosition } from './FileNavigator';
 import { getDiffHeader } from './getDiffHeader';
+import { getListing } from './getListing';
 import { HunkButton } from './HunkButton';
 import { useShownDiff } from './useShownDiff';
 
@@ -46,7 +47,7 @@ export function WorkingDiffPane({
   const styles = useStyles();
   const isBesideList = useIsBesideList();
   const isOnline = useIsOnline();
-  const target = { projectId, path, staged };
+  const target = { projectId, path, staged, ...getListing(entry) };
   const { diff, isOutdated, error, reload } = useShownDiff(target);
   const { stageFiles, unstageFiles, moveHunk, confirmResolution } = useIndexUpdate(projectId);
   const [isUpdating, setIsUpdating] = useState(false);
@@ -107,7 +108,7 @@ export function WorkingDiffPane({
           }
         />
       ) : (
-        <LoadingState error={error} onRetry={reload} />
+        <DiffLoadingState error={error} onRetry={reload} />
       )}
       <View style={[styles.bar, isBesideList && styles.cardBar]}>
         <FileNavigator position={position}>
