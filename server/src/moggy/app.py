@@ -23,6 +23,7 @@ from moggy.exception_handlers import add_exception_handlers
 from moggy.files import router as files
 from moggy.git import router as git
 from moggy.notifications import router as notifications
+from moggy.projects.service import clear_project_directory_cache
 from moggy.request_limits import RequestSizeMiddleware
 from moggy.schemas import ErrorBody
 from moggy.terminal import router as terminal
@@ -93,6 +94,7 @@ async def _run_background_jobs(app: FastAPI) -> AsyncIterator[None]:
 
 def _publish_database_change(core: CoreServices, card_id: str | None) -> None:
     if card_id is None:
+        clear_project_directory_cache()
         core.devices.close_revoked_connections()
         core.event_hub.publish(ProjectsChangedFrame())
     else:

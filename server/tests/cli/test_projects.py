@@ -1,4 +1,5 @@
 from tests.support.host import receive_frame
+from tests.support.polling import wait_until
 
 
 def list_project_names(host):
@@ -57,3 +58,15 @@ def test_remove_refuses_while_a_card_runs(host, project_id, run_moggy):
     host.wait_for_card(host.approve_new_card(project_id), state="in_progress")
 
     assert "Cancel it first" in run_moggy("project", "remove", "billing-api", "--yes").stderr
+
+
+def test_running_host_stops_serving_the_files_of_a_removed_project(host, project_id, run_moggy):
+    def list_files():
+        return host.client.get("/files", params={"projectId": project_id})
+
+    list_files().raise_for_status()
+
+    run_moggy("project", "remove", "billing-api", "--yes")
+
+    wait_until(lambda: list_files().is_error)
+    assert list_files().json()["code"] == "project_not_found"

@@ -7,9 +7,9 @@ from dataclasses import dataclass
 MAX_PATCH_BYTES = 2 * 1024 * 1024
 MAX_PATCH_LINE_COUNT = 20_000
 
-# A line of a hunk's body starts with a space, +, - or backslash, so it cannot match these.
-_SECTION_BOUNDARY = re.compile(rb"\n(?=diff --git )")
-_HUNK_BOUNDARY = re.compile(rb"\n(?=@@ )")
+# A line of a hunk's body starts with a space, +, - or backslash, so it has neither prefix.
+_SECTION_PREFIX = b"diff --git "
+_HUNK_PREFIX = b"@@ "
 _HUNK_HEADER = re.compile(rb"@@ -(\d+)(?:,(\d+))? \+(\d+)(?:,(\d+))? @@")
 
 
@@ -36,8 +36,8 @@ def truncate_patch(patch: bytes) -> bytes:
 def split_patch(patch: bytes) -> list[PatchSection]:
     sections = []
     # What precedes the first section is a notice about unmerged paths, or nothing.
-    for section in _SECTION_BOUNDARY.split(b"\n" + patch.removesuffix(b"\n"))[1:]:
-        header, *hunks = _HUNK_BOUNDARY.split(section)
+    for section in _split_before_lines(b"\n" + patch.removesuffix(b"\n"), _SECTION_PREFIX)[1:]:
+        header, *hunks = _split_before_lines(section, _HUNK_PREFIX)
         sections.append(PatchSection(header, tuple(hunks)))
     return sections
 
@@ -64,6 +64,11 @@ def build_hunk_patch(path: str, hunk: bytes, is_reversed: bool) -> bytes:
             b"@@ -%s +%s @@%s\n" % (old_range, new_range, hunk[header.end() :]),
         )
     )
+
+
+def _split_before_lines(text: bytes, line_prefix: bytes) -> list[bytes]:
+    first_part, *other_parts = text.split(b"\n" + line_prefix)
+    return [first_part, *(line_prefix + part for part in other_parts)]
 
 
 def _quote_path(path: str) -> bytes:

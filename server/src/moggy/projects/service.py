@@ -1,13 +1,12 @@
+from functools import lru_cache
 from pathlib import Path
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from moggy.database import Database
 from moggy.errors import InvalidInputError, NotFoundError
 from moggy.projects.models import Project
-
-_SELECT_ROOT_PATH = select(Project.root_path).where(Project.id == bindparam("project_id"))
 
 
 def _create_not_found_error(project_id: str) -> NotFoundError:
@@ -22,17 +21,25 @@ def get_project(session: Session, project_id: str) -> Project:
 
 
 def get_project_directory(database: Database, project_id: str) -> Path:
-    """Return the project's existing directory. Bypasses the ORM: every git request calls it."""
-    with database.engine.connect() as connection:
-        root_path = connection.scalar(_SELECT_ROOT_PATH, {"project_id": project_id})
-    if root_path is None:
-        raise _create_not_found_error(project_id)
-    directory = Path(root_path)
+    """Return the project's existing directory."""
+    directory = _read_project_directory(database, project_id)
     if not directory.is_dir():
         raise NotFoundError(
-            "project_directory_missing", f"The project directory {root_path} no longer exists."
+            "project_directory_missing", f"The project directory {directory} no longer exists."
         )
     return directory
+
+
+def clear_project_directory_cache() -> None:
+    """Call after another process may have removed a project."""
+    _read_project_directory.cache_clear()
+
+
+# Every git and files request needs the directory, which never changes for a project's id.
+@lru_cache
+def _read_project_directory(database: Database, project_id: str) -> Path:
+    with database.begin() as session:
+        return Path(get_project(session, project_id).root_path)
 
 
 def list_projects(session: Session) -> list[Project]:
