@@ -1,6 +1,9 @@
 import psutil
 import pytest
 
+from moggy.agents.models import RunStatus
+from moggy.agents.queries import find_latest_run
+from moggy.cards.states import CardAction
 from tests.support.host import receive_frame
 from tests.support.polling import wait_until
 from tests.terminal.viewer import PROMPT
@@ -109,3 +112,25 @@ def test_other_devices_are_told_when_their_tab_is_closed(viewer, connect_viewer)
     viewer.send_frame("close")
 
     assert receive_frame(other_viewer.socket, "terminal.detached")["tabId"] == viewer.tab_id
+
+
+@pytest.mark.parametrize(
+    ("data", "expected_agent_id"), [("Also update the", "shell-2"), ("\x1b[A", "shell-1")]
+)
+def test_unsent_text_keeps_a_done_cards_pane_from_the_next_card(
+    host, project_id, connect_viewer, data, expected_agent_id
+):
+    viewer = connect_viewer()
+    card, tab = start_agent(host, project_id, viewer)
+    viewer.watch_tab(tab["id"])
+    lifecycle = host.app.state.dispatcher.lifecycle
+    with host.core.database.begin() as session:
+        run = find_latest_run(session, card["id"])
+        lifecycle.move_card(session, run, CardAction.FINISH, "Fixed")
+        lifecycle.set_status(session, run, RunStatus.IDLE)
+
+    viewer.type_text(data)
+    viewer.list_frames_before_heartbeat()
+
+    next_card = host.wait_for_card(host.approve_new_card(project_id), state="in_progress")
+    assert next_card["agentId"] == expected_agent_id

@@ -51,7 +51,7 @@ class Run(Base):
     status_updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
     waiting_cause: Mapped[WaitingCause | None]
     waiting_reason: Mapped[str | None]
-    # The user went on talking to the agent after its card was done.
+    # The user typed to the agent after its card was done.
     is_kept_by_user: Mapped[bool] = mapped_column(default=False)
     # True until the tmux session is removed. The pane of an exited process stays readable.
     is_open: Mapped[bool] = mapped_column(default=True, index=True)

@@ -16,7 +16,7 @@ from moggy.terminal.schemas import (
     TerminalUnwatchFrame,
     TerminalWatchFrame,
 )
-from moggy.terminal.service import TabService
+from moggy.terminal.service import MAIN_TAB_PREFIX, TabService
 from moggy.tmux import TmuxServer
 
 
@@ -68,6 +68,9 @@ class TerminalBridge:
             pane.paste_text(frame.data)
         else:
             pane.send_keys(frame.data)
+        # Scrolling and arrow keys arrive as escape sequences, and enter no text.
+        if not frame.tab_id.startswith(MAIN_TAB_PREFIX) and not frame.data.startswith("\x1b"):
+            await asyncio.to_thread(self._tabs.record_typing, frame.tab_id)
 
     async def _acknowledge_output(
         self, connection: Connection, frame: TerminalAcknowledgeFrame

@@ -79,6 +79,13 @@ class TabService:
             run = self._get_open_run(tab_id)
             self._dispatcher.close_run(run.id, f"You closed the terminal tab of {run.agent_id}.")
 
+    def record_typing(self, tab_id: str) -> None:
+        """Keep the next card from taking a Done card's pane, and the unsent text in it."""
+        with self._database.begin() as session:
+            run = session.get(Run, tab_id.removeprefix(SESSION_NAME_PREFIX))
+            if run is not None and run.card.state is CardState.DONE:
+                run.is_kept_by_user = True
+
     def handle_pane_exit(self, tab_id: str) -> None:
         """Close the main tab if its shell has exited. The dispatcher closes agents' tabs."""
         if tab_id.startswith(MAIN_TAB_PREFIX) and tab_id not in self._tmux.list_panes():

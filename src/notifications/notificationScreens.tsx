@@ -1,6 +1,0 @@
-import { Stack } from '../navigation/routes';
-import { NotificationSettingsScreen } from './NotificationSettingsScreen';
-
-export const notificationScreens = (
-  <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
-);
