@@ -23,6 +23,17 @@ function createSecurityPolicy(script: string): string {
   ].join('; ');
 }
 
+/**
+ * Hermes stores a whole page as UTF-16 if it has one such character. esbuild escapes them
+ * everywhere but in regular expressions.
+ */
+function escapeNonAscii(script: string): string {
+  // Matching a whole escape sequence keeps its backslash from joining the new one.
+  return script.replace(/\\?([\u0080-\uffff])|\\./g, (match, character?: string) =>
+    character ? `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}` : match,
+  );
+}
+
 async function buildPage(entryPath: string): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [entryPath],
@@ -42,7 +53,7 @@ async function buildPage(entryPath: string): Promise<string> {
   const getOutput = (extension: string) =>
     outputFiles.find(file => file.path.endsWith(extension))?.text ?? '';
   // An HTML parser would treat this sequence inside a script as the start of a comment.
-  const script = getOutput('.js').replaceAll('<!--', '\\x3c!--');
+  const script = escapeNonAscii(getOutput('.js')).replaceAll('<!--', '\\x3c!--');
   return `<!doctype html><html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${createSecurityPolicy(script)}">
 <meta http-equiv="x-dns-prefetch-control" content="off">
