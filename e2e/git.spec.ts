@@ -1,36 +1,5 @@
-import { chmodSync } from 'node:fs';
-
-import type { Locator, Page } from '@playwright/test';
-
-import { expect, test as base, type TestProject } from './support/fixtures';
-
-const test = base.extend<{ openGit(): Promise<void> }>({
-  async openGit({ app, host, project }, provide) {
-    await provide(async () => {
-      await app.openBoard(host, project.name);
-      await app.selectTab('Git');
-    });
-  },
-});
-
-const NUMBERED_TEXT = Array.from({ length: 40 }, (_, index) => `line ${index + 1}\n`).join('');
-
-function getCheckbox(page: Page, name: string): Locator {
-  return page.getByRole('checkbox', { name, exact: true });
-}
-
-function commitFile(project: TestProject, filePath: string, content: string): void {
-  project.writeFile(filePath, content);
-  project.runGit('add', filePath);
-  project.runGit('commit', '--quiet', '--message', `Update ${filePath}`);
-}
-
-function stageWithHook(project: TestProject, script: string): void {
-  project.writeFile('.git/hooks/pre-commit', `#!/bin/sh\n${script}\n`);
-  chmodSync(`${project.directory}/.git/hooks/pre-commit`, 0o755);
-  project.writeFile('README.md', '# Billing\n');
-  project.runGit('add', 'README.md');
-}
+import { expect } from './support/fixtures';
+import { commitFile, getCheckbox, NUMBERED_TEXT, stageWithHook, test } from './support/git';
 
 test('acceptance 10: a staged file is committed and appears at the top of History', async ({
   app,
