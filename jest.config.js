@@ -38,7 +38,7 @@ module.exports = {
       displayName: 'android',
       globals: { EXPECTED_PLATFORM: 'android' },
       haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
-      testMatch: ['**/__tests__/App.test.tsx'],
+      testMatch: ['**/__tests__/App.test.tsx', '**/__tests__/hooks/useLayout.test.tsx'],
     },
   ],
 };

@@ -25,16 +25,14 @@ export function SessionRoot({ session }: { session: Session }) {
     return () => subscription.remove();
   }, [session]);
 
-  const navigator = (
-    <AssistantProvider>
-      <RootNavigator />
-    </AssistantProvider>
-  );
+  const navigator = <RootNavigator />;
   return (
     <SessionContext.Provider value={session}>
       <Provider store={session.store}>
         <OverlayProvider>
-          {session.mode === 'demo' ? <DemoBanner>{navigator}</DemoBanner> : navigator}
+          <AssistantProvider>
+            {session.mode === 'demo' ? <DemoBanner>{navigator}</DemoBanner> : navigator}
+          </AssistantProvider>
           <NotificationOverlay />
         </OverlayProvider>
       </Provider>

@@ -20,7 +20,10 @@ test('board in the demo', async ({ app, capture }) => {
   await capture('card-confirmation');
   await app.tap('Keep it');
   await app.tap('Back');
+  await app.getColumn('Blocked').scrollIntoViewIfNeeded();
   await capture('board-blocked');
+  await app.getColumn('Done').scrollIntoViewIfNeeded();
+  await capture('board-done');
   await app.tap('Rejected and cancelled');
   await capture('board-closed');
   await app.tap('Back');
@@ -33,6 +36,7 @@ test('board with a host', async ({ app, host, client, project, capture }) => {
   await app.tap('Pair a computer');
   await capture('pairing-form');
   await app.tap('Scan the QR code');
+  await capture('pairing-scanner');
   await app.tap('Deny the camera');
   await capture('pairing-camera-denied');
   await app.submitPairing('192.168.1.9', '123456');
@@ -80,4 +84,20 @@ test('board while loading', async ({ app, host, client, project, capture }) => {
   await capture('board-loading');
   await app.tap('Rejected and cancelled');
   await capture('board-closed-loading');
+});
+
+test('board after an error', async ({ app, host, client, project, capture }) => {
+  const card = await client.createCard(project.id, 'Add an index');
+  await app.page.route(/\/(projects$|cards\?)/, route => route.fulfill({ status: 500 }));
+  await app.pair(host);
+  await capture('projects-error');
+  await app.page.unrouteAll();
+  await app.page.route(/\/cards\?/, route => route.fulfill({ status: 500 }));
+  await app.tap('Try again');
+  await app.openProject(project.name);
+  await capture('board-error');
+  await app.tap('Back');
+  await app.tap(/^Add an index/);
+  await client.http.delete(`/cards/${card.id}`, { params: { updatedAt: card.updatedAt } });
+  await capture('card-deleted');
 });

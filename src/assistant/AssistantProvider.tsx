@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { InertView } from '../components/InertView';
 import { useIsWide } from '../hooks/useLayout';
 import { useServerFrame } from '../hooks/useServerFrame';
 import { navigationRef } from '../navigation/routes';
@@ -65,9 +66,7 @@ export function AssistantProvider({ children }: { children: ReactNode }) {
   return (
     <AssistantContext.Provider value={controls}>
       <View style={styles.fill}>
-        <View aria-hidden={isOpen && !isWide} style={styles.fill}>
-          {children}
-        </View>
+        <InertView isInert={isOpen && !isWide}>{children}</InertView>
         <AssistantPanel isOpen={isOpen}>
           <AssistantContent
             focus={routeProjectId ? mergeFocuses(routeProjectId, focuses) : undefined}

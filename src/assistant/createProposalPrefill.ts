@@ -1,14 +1,10 @@
 import type { ProposalPrefill } from '../navigation/routes';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from '../screens/board/proposalRules';
 import { convertToPlainText } from '../utils/convertToPlainText';
+import { truncateText } from '../utils/text';
 
 /** The host refuses these in a card. Joiners and direction marks are ordinary text. */
 const INVISIBLE_CHARACTER = /(?![\n\t\u200c-\u200f])[\p{Cc}\p{Cf}\p{Cs}]/gu;
-
-function truncateText(text: string, maxLength: number): string {
-  const characters = [...text];
-  return characters.length <= maxLength ? text : `${characters.slice(0, maxLength - 1).join('')}…`;
-}
 
 function extractFirstSentence(text: string): string {
   const [firstLine = ''] = text.replace(/^(?:•|\d+\.) /, '').split('\n');

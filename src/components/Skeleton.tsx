@@ -10,6 +10,7 @@ import Animated, {
 import { RADII } from '../theme/measures';
 import { createCardSurface } from '../theme/surfaces';
 import { createStyleHook } from '../theme/useTheme';
+import { Group } from './Group';
 
 type PulseProps = { style: StyleProp<ViewStyle>; children: ReactNode };
 
@@ -25,30 +26,30 @@ export function Pulse({ style, children }: PulseProps) {
   );
 }
 
-type SkeletonProps = {
+export type SkeletonProps = {
+  /** Separate cards, the rows of one `Group`, or text without a surface. */
+  variant?: 'cards' | 'group' | 'plain';
   itemCount: number;
   /** The width of each text line in an item. */
   lineWidths: DimensionValue[];
 };
 
-/** Pulsing cards in the shape of the rows that are loading. */
-export function Skeleton({ itemCount, lineWidths }: SkeletonProps) {
+/** Pulsing lines in the shape of the rows that are loading. */
+export function Skeleton({ variant = 'cards', itemCount, lineWidths }: SkeletonProps) {
   const styles = useStyles();
-  return (
-    <Pulse style={styles.list}>
-      {Array.from({ length: itemCount }, (_, itemIndex) => (
-        <View key={itemIndex} style={styles.item}>
-          {lineWidths.map((width, lineIndex) => (
-            <View key={lineIndex} style={[styles.line, { width }]} />
-          ))}
-        </View>
+  const items = Array.from({ length: itemCount }, (_, itemIndex) => (
+    <View key={itemIndex} style={[styles.item, variant === 'cards' && styles.card]}>
+      {lineWidths.map((width, lineIndex) => (
+        <View key={lineIndex} style={[styles.line, { width }]} />
       ))}
-    </Pulse>
-  );
+    </View>
+  ));
+  return <Pulse style={styles.list}>{variant === 'group' ? <Group>{items}</Group> : items}</Pulse>;
 }
 
 const useStyles = createStyleHook(palette => ({
   list: { gap: 8 },
-  item: { ...createCardSurface(palette), gap: 12, padding: 16 },
+  item: { gap: 12, padding: 16 },
+  card: createCardSurface(palette),
   line: { height: 12, borderRadius: RADII.badge, backgroundColor: palette.selected },
 }));

@@ -1,10 +1,10 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
-import { notificationScreens } from '../notifications/notificationScreens';
+import { NotificationSettingsScreen } from '../notifications/NotificationSettingsScreen';
 import { CardDetailScreen } from '../screens/board/CardDetailScreen';
 import { ClosedCardsScreen } from '../screens/board/ClosedCardsScreen';
 import { NewProposalScreen } from '../screens/board/NewProposalScreen';
-import { fileScreens } from '../screens/files/fileScreens';
+import { FileViewerScreen } from '../screens/files/FileViewerScreen';
 import { gitScreens } from '../screens/git/gitScreens';
 import { PairingScreen } from '../screens/pairing/PairingScreen';
 import { WelcomeScreen } from '../screens/pairing/WelcomeScreen';
@@ -16,6 +16,9 @@ import { useIsDark, usePalette } from '../theme/useTheme';
 import { navigationRef, Stack } from './routes';
 
 const REVOKED_STATE = { routes: [{ name: 'Welcome' }, { name: 'Pairing' }] };
+// From iOS 26 a swipe from anywhere goes back, which would take sideways drags from the board,
+// the diffs, the editor and the terminal.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function RootNavigator() {
   const { mode, revokedBaseUrl } = useSession();
@@ -27,7 +30,7 @@ export function RootNavigator() {
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: palette.canvas } }}
       initialState={revokedBaseUrl ? REVOKED_STATE : undefined}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {mode === 'unpaired' ? (
           <>
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
@@ -42,8 +45,8 @@ export function RootNavigator() {
             <Stack.Screen name="ClosedCards" component={ClosedCardsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             {gitScreens}
-            {fileScreens}
-            {notificationScreens}
+            <Stack.Screen name="FileViewer" component={FileViewerScreen} />
+            <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
           </>
         )}
       </Stack.Navigator>

@@ -46,7 +46,7 @@ export function NotificationSettingsScreen() {
       return error ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : (
-        <Skeleton itemCount={TOGGLES.length} lineWidths={['40%', '65%']} />
+        <Skeleton variant="group" itemCount={TOGGLES.length} lineWidths={['40%', '65%']} />
       );
     }
     return (

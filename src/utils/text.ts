@@ -16,3 +16,11 @@ export function countCharacters(text: string): number {
 export function flattenText(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
+
+/** Returns at most `maxLength` code points. A cut text ends with `suffix`. */
+export function truncateText(text: string, maxLength: number, suffix = '…'): string {
+  const codePoints = [...text];
+  return codePoints.length > maxLength
+    ? codePoints.slice(0, maxLength - countCharacters(suffix)).join('') + suffix
+    : text;
+}

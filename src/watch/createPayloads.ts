@@ -1,6 +1,6 @@
 import type { AssistantMessage, CardPage, CardRead, ProjectRead } from '../api/generated';
 import { DEMO_HOST_NAME } from '../demo/demoIds';
-import { flattenText } from '../utils/text';
+import { flattenText, truncateText } from '../utils/text';
 import { describeOrigin } from '../screens/board/cardAppearance';
 import type { Session } from '../session/SessionManager';
 import { selectProjects } from '../store/boardSelectors';
@@ -19,11 +19,6 @@ const MAX_NAME_LENGTH = 40;
 const MAX_CARD_COUNT = 20;
 const MAX_DETAIL_LENGTH = 500;
 const MAX_ANSWER_LENGTH = 4_000;
-
-function truncateText(text: string, maxLength: number, suffix = '…'): string {
-  const codePoints = [...text];
-  return codePoints.length > maxLength ? codePoints.slice(0, maxLength).join('') + suffix : text;
-}
 
 function rankProject({ counts }: ProjectRead): number {
   return counts.blocked + counts.proposed > 0 ? 0 : 1;

@@ -24,7 +24,7 @@ export function Thread({ project, focus }: { project: ProjectRead; focus: Assist
     return error ? (
       <ErrorState error={error} onRetry={refetch} />
     ) : (
-      <Skeleton itemCount={2} lineWidths={['90%', '60%']} />
+      <Skeleton variant="plain" itemCount={2} lineWidths={['90%', '60%']} />
     );
   }
 

@@ -1,9 +1,10 @@
 import { StackActions } from '@react-navigation/native';
-import { Keyboard, Linking } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import type { AnswerSource } from '../../api/generated';
 import { describeError } from '../../api/HostError';
 import { useOverlays } from '../../components/overlays/OverlayContext';
+import { useExternalLink } from '../../hooks/useExternalLink';
 import { useIsWide } from '../../hooks/useLayout';
 import { navigationRef } from '../../navigation/routes';
 import { useServices } from '../../platform/ServicesContext';
@@ -27,19 +28,12 @@ function openSource(projectId: string, { kind, reference, lineNumber }: AnswerSo
 export function useThreadEvents(projectId: string, items: ThreadItem[]) {
   const controller = useThreadController(projectId);
   const { closeAssistant } = useAssistantControls();
-  const { showToast, askConfirmation } = useOverlays();
+  const { showToast } = useOverlays();
+  const openExternalLink = useExternalLink();
   const { clipboard } = useServices();
   const isWide = useIsWide();
   const getText = (itemId: string) => items.find(({ id }) => id === itemId)?.text ?? '';
   const showError = (error: unknown) => showToast(describeError(error));
-
-  // A model wrote the link, and its label may hide where it leads.
-  async function openLink(href: string) {
-    const question = { title: 'Open this link?', message: href, confirmLabel: 'Open' };
-    if (/^https?:/i.test(href) && (await askConfirmation({ ...question, isDestructive: false }))) {
-      Linking.openURL(href).catch(() => showToast('This link couldn’t be opened.'));
-    }
-  }
 
   return function handleEvent(event: ThreadEvent): void {
     switch (event.type) {
@@ -72,7 +66,9 @@ export function useThreadEvents(projectId: string, items: ThreadItem[]) {
         openSource(projectId, event.source);
         break;
       case 'openLink':
-        openLink(event.href);
+        if (/^https?:/i.test(event.href)) {
+          openExternalLink(event.href);
+        }
         break;
       case 'tapBackground':
         Keyboard.dismiss();

@@ -62,7 +62,7 @@ export type DiffViewProps = {
 function parseFirstScreen(patches: readonly string[]): Hunk[] {
   return patches
     .slice(0, FIRST_SCREEN_HUNK_COUNT)
-    .map(patch => parseHunk(patch, FIRST_SCREEN_LINE_COUNT));
+    .map(patch => parseHunk(patch.split('\n', FIRST_SCREEN_LINE_COUNT).join('\n')));
 }
 
 /** One file's diff as virtualized native rows. It fills its parent. */
@@ -88,7 +88,7 @@ export function DiffView({
   // The first frame has one screen of plain text, so its cost is the same for every diff.
   const isFirstFrame = useDeferredValue(false, true);
   const hunks = useMemo(
-    () => (isFirstFrame ? parseFirstScreen(patches) : patches.map(patch => parseHunk(patch))),
+    () => (isFirstFrame ? parseFirstScreen(patches) : patches.map(parseHunk)),
     [patches, isFirstFrame],
   );
   const { expandedLines, expandRange } = useExpandedLines(patches, loadLines);
@@ -158,7 +158,7 @@ export function DiffView({
           getItemType={row => row.type}
           overrideProps={FIRST_DRAW}
           drawDistance={DRAW_DISTANCE}
-          stickyHeaderIndices={isFirstFrame ? undefined : hunkRowIndexes}
+          stickyHeaderIndices={hunkRowIndexes}
           ListHeaderComponent={header && <Pinned>{header}</Pinned>}
           ListFooterComponent={footer && <Pinned>{footer}</Pinned>}
           contentContainerStyle={{ paddingBottom: bottomInset }}

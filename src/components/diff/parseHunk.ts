@@ -43,9 +43,9 @@ function linkCounterparts({ deletedLines, addedLines }: ChangeBlock): void {
   });
 }
 
-/** Parses one hunk of a unified diff, from its "@@" line on, up to `maxLineCount` lines. */
-export function parseHunk(patch: string, maxLineCount?: number): Hunk {
-  const [header = '', ...patchLines] = patch.split('\n', maxLineCount);
+/** Parses one hunk of a unified diff, from its "@@" line on. The ranges also cover a cut body. */
+export function parseHunk(patch: string): Hunk {
+  const [header = '', ...patchLines] = patch.split('\n');
   const match = HEADER_PATTERN.exec(header);
   if (match === null) {
     throw new Error(`patch does not start with a unified hunk header: ${header}`);

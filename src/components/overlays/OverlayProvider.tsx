@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
+import { InertView } from '../InertView';
 import { ConfirmationContent } from './ConfirmationContent';
 import { MenuContent } from './MenuContent';
 import { ModalPanel } from './ModalPanel';
@@ -41,13 +42,9 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
 
   return (
     <OverlayContext.Provider value={overlays}>
-      <View aria-hidden={panel !== undefined} style={styles.content}>
-        {children}
-      </View>
+      <InertView isInert={panel !== undefined}>{children}</InertView>
       {panel && <ModalPanel onDismiss={panel.onDismiss}>{panel.content}</ModalPanel>}
       {toast && <Toast toast={toast} onExpire={() => setToast(undefined)} />}
     </OverlayContext.Provider>
   );
 }
-
-const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -35,6 +35,9 @@ export function NativeWebViewHost({
       scrollEnabled={isScrollEnabled}
       automaticallyAdjustContentInsets={false}
       allowsLinkPreview={false}
+      dataDetectorTypes={['none']}
+      // The pages apply the system's text size themselves. Android would apply it a second time.
+      textZoom={100}
       hideKeyboardAccessoryView
       overScrollMode="never"
     />

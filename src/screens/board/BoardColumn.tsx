@@ -11,10 +11,11 @@ import { useFooterClearance } from '../../hooks/useLayout';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { selectCardIds, selectProject } from '../../store/boardSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { RADII } from '../../theme/measures';
+import { RADII, TOUCH_TARGET } from '../../theme/measures';
 import { createStyleHook } from '../../theme/useTheme';
 import { BoardCard } from './BoardCard';
 import { type ColumnState, getColumnCount, STATE_APPEARANCE } from './cardAppearance';
+import { ClosedCardsButton } from './ClosedCardsButton';
 import { useOpenCard } from './useOpenCard';
 
 const EMPTY_MESSAGES: Record<ColumnState, string> = {
@@ -85,6 +86,7 @@ export const BoardColumn = memo(function BoardColumnView({
         <AppText variant="detail" color="mutedText">
           {cardCount.toLocaleString('en-US')}
         </AppText>
+        {state === 'done' && <ClosedCardsButton projectId={projectId} />}
       </View>
       <FlashList
         ref={listRef}
@@ -112,7 +114,14 @@ const useStyles = createStyleHook(palette => ({
     borderTopRightRadius: RADII.column,
     backgroundColor: palette.column,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 7, padding: 14, paddingVertical: 12 },
+  header: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 7,
+    paddingLeft: 14,
+    paddingRight: 2,
+  },
   cards: { paddingHorizontal: 10 },
   emptyMessage: { paddingHorizontal: 20, paddingVertical: 36, textAlign: 'center' },
 }));

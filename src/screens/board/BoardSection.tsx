@@ -12,6 +12,7 @@ import { useBranchName } from '../git/useBranchName';
 import { SectionFooter } from '../projects/SectionFooter';
 import type { SectionProps } from '../projects/sections';
 import { BoardColumns } from './BoardColumns';
+import { ClosedCardsButton } from './ClosedCardsButton';
 
 function describeActivity(workingCount: number, waitingCount: number): string {
   if (waitingCount > 0) {
@@ -27,6 +28,7 @@ export function BoardSection({ project, params }: SectionProps) {
   const { error, refetch } = useListCardsQuery({ projectId });
   const isLoaded = useAppSelector(state => projectId in state.board.doneCursors);
   const waitingCount = useAppSelector(state => selectWaitingCount(state, projectId));
+  const isEmpty = Object.values(project.counts).every(count => count === 0);
   const branchName = useBranchName(projectId);
   const refreshBoard = useCallback(async () => refetch(), [refetch]);
   const openProposalForm = () => navigation.navigate('NewProposal', { projectId });
@@ -35,7 +37,7 @@ export function BoardSection({ project, params }: SectionProps) {
     if (error && !isLoaded) {
       return <ErrorState error={error} onRetry={refetch} />;
     }
-    if (Object.values(project.counts).every(count => count === 0)) {
+    if (isEmpty) {
       return (
         <EmptyState
           icon="bulb-outline"
@@ -61,11 +63,7 @@ export function BoardSection({ project, params }: SectionProps) {
       footer={<SectionFooter />}
       actions={
         <>
-          <CircleButton
-            label="Rejected and cancelled"
-            icon="archive-outline"
-            onPress={() => navigation.navigate('ClosedCards', { projectId })}
-          />
+          {isEmpty && <ClosedCardsButton projectId={projectId} />}
           <CircleButton
             label="New proposal"
             icon="add"

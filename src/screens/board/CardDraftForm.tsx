@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { useOverlays } from '../../components/overlays/OverlayContext';
 import { TextField } from '../../components/TextField';
 import { useIsOnline } from '../../store/hooks';
+import { ASSISTANT_BUTTON_SIZE } from '../../theme/measures';
 import { checkLength, MAX_DESCRIPTION_LENGTH } from './proposalRules';
 import type { CardDraft } from './useCardDraft';
 
@@ -67,6 +68,7 @@ export function CardDraftForm({ draft, error, ...props }: CardDraftFormProps) {
 const styles = StyleSheet.create({
   form: { gap: 10, marginTop: 16 },
   input: { minHeight: 76, maxHeight: 180 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  submit: { flexGrow: 1 },
+  // On a short window the form rests at the height of the cat button.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginRight: ASSISTANT_BUTTON_SIZE },
+  submit: { minWidth: 120, maxWidth: '100%' },
 });

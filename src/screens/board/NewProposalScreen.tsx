@@ -1,25 +1,22 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, type TextInput, useWindowDimensions } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { useCreateCardMutation } from '../../api/generated';
 import { describeError } from '../../api/HostError';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
+import { FormFooter } from '../../components/FormFooter';
 import { Screen } from '../../components/Screen';
-import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScrollContent } from '../../components/ScrollContent';
 import { TextField } from '../../components/TextField';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectProject } from '../../store/boardSelectors';
 import { useAppSelector, useIsOnline } from '../../store/hooks';
-import { ASSISTANT_BUTTON_SIZE } from '../../theme/measures';
 import { AgentPicker } from './AgentPicker';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH, validateProposal } from './proposalRules';
 import { useProposalDraft } from './useProposalDraft';
-
-/** In a shorter window, the submit button rests at the height of the cat button. */
-const MIN_FULL_FORM_HEIGHT = 740;
 
 export function NewProposalScreen({ route, navigation }: ScreenProps<'NewProposal'>) {
   const { projectId, prefill } = route.params;
@@ -29,11 +26,15 @@ export function NewProposalScreen({ route, navigation }: ScreenProps<'NewProposa
   const [createCard, { isLoading, error }] = useCreateCardMutation();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const descriptionRef = useRef<TextInput>(null);
-  const isShortWindow = useWindowDimensions().height < MIN_FULL_FORM_HEIGHT;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const errors = validateProposal(draft.title, draft.description);
 
   async function submitProposal() {
     setHasSubmitted(true);
+    // The title's error and a failed save both appear at the top of the form.
+    if (!errors.description) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
     if (errors.title || errors.description) {
       return;
     }
@@ -48,9 +49,29 @@ export function NewProposalScreen({ route, navigation }: ScreenProps<'NewProposa
     }
   }
 
+  const footer = (
+    <FormFooter>
+      <Button
+        label="Add to board"
+        size="large"
+        isBusy={isLoading}
+        isDisabled={!isOnline}
+        onPress={submitProposal}
+        style={styles.submit}
+      />
+    </FormFooter>
+  );
   return (
-    <Screen title="New proposal" subtitle={projectName} footer={<ScreenFooter />}>
-      <ScrollContent contentContainerStyle={styles.content}>
+    <Screen title="New proposal" subtitle={projectName} footer={footer}>
+      <ScrollContent ref={scrollRef} contentContainerStyle={styles.content}>
+        {error && (
+          <Callout
+            color="danger"
+            icon="alert-circle-outline"
+            title="The card wasn’t saved"
+            message={describeError(error)}
+          />
+        )}
         <TextField
           label="Title"
           placeholder="What should the agent do?"
@@ -78,22 +99,6 @@ export function NewProposalScreen({ route, navigation }: ScreenProps<'NewProposa
           agentName={draft.agentName}
           onChange={agentName => updateDraft({ agentName })}
         />
-        {error && (
-          <Callout
-            color="danger"
-            icon="alert-circle-outline"
-            title="The card wasn’t saved"
-            message={describeError(error)}
-          />
-        )}
-        <Button
-          label="Add to board"
-          size="large"
-          isBusy={isLoading}
-          isDisabled={!isOnline}
-          onPress={submitProposal}
-          style={isShortWindow && styles.besideCat}
-        />
         <AppText variant="metadata" color="mutedText" style={styles.footnote}>
           Nothing runs until you approve the card.
         </AppText>
@@ -104,6 +109,6 @@ export function NewProposalScreen({ route, navigation }: ScreenProps<'NewProposa
 
 const styles = StyleSheet.create({
   content: { gap: 18, paddingTop: 16 },
-  besideCat: { marginRight: ASSISTANT_BUTTON_SIZE + 10 },
-  footnote: { marginTop: -8, textAlign: 'center' },
+  submit: { flex: 1 },
+  footnote: { paddingHorizontal: 4 },
 });

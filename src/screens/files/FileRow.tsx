@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { TOUCH_TARGET } from '../../theme/measures';
-import { getFileName, getDirectoryPath } from '../../utils/paths';
+import { describeDirectory, getFileName } from '../../utils/paths';
 import { getFileAppearance } from './fileTypes';
 
 type FileRowProps = { path: string; label: string; onPress(): void; children?: ReactNode };
@@ -21,7 +21,7 @@ export function FileRow({ path, label, onPress, children }: FileRowProps) {
           {getFileName(path)}
         </AppText>
         <AppText variant="metadata" color="mutedText" numberOfLines={1} ellipsizeMode="head">
-          {getDirectoryPath(path) || 'Project root'}
+          {describeDirectory(path)}
         </AppText>
       </View>
       {children}

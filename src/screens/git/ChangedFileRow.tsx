@@ -7,13 +7,9 @@ import { LineCounts } from '../../components/LineCounts';
 import { Touchable } from '../../components/Touchable';
 import { RADII } from '../../theme/measures';
 import { createStyleHook } from '../../theme/useTheme';
-import { getDirectoryPath, getFileName } from '../../utils/paths';
+import { describeDirectory, getDirectoryPath, getFileName } from '../../utils/paths';
 import { joinMetadata } from '../../utils/text';
 import { ChangeBadge } from './ChangeBadge';
-
-export function describeDirectory(path: string): string {
-  return getDirectoryPath(path) || 'Project root';
-}
 
 /** Returns the directory, followed by the part of the old path that a rename changed. */
 function describeLocation({ path, oldPath }: ChangedFile): string {

@@ -48,10 +48,11 @@ export function GitSection({ project }: SectionProps) {
     title: project.name,
     subtitle: status && describeBranch(status.branch),
   };
+  const tabs = <SegmentedControl<TabName> segments={TABS} selectedValue={tab} onSelect={setTab} />;
   const hasNoRepository = getErrorCode(error) === 'not_a_repository';
   if (status === undefined || hasNoRepository) {
     return (
-      <Screen title={project.name} footer={<SectionFooter />}>
+      <Screen title={project.name} toolbar={!error && tabs} footer={<SectionFooter />}>
         {hasNoRepository ? (
           <NoRepositoryState onRetry={refetch} />
         ) : (
@@ -61,7 +62,6 @@ export function GitSection({ project }: SectionProps) {
     );
   }
 
-  const tabs = <SegmentedControl<TabName> segments={TABS} selectedValue={tab} onSelect={setTab} />;
   const statusPane = (
     <StatusPane
       projectId={projectId}

@@ -1,15 +1,17 @@
 import { ErrorState } from '../../components/EmptyState';
 import { ScrollContent } from '../../components/ScrollContent';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton, type SkeletonProps } from '../../components/Skeleton';
+
+type LoadingStateProps = Pick<SkeletonProps, 'variant'> & { error: unknown; onRetry(): void };
 
 /** Stands in for a list until its query has data: a skeleton, or the query's error. */
-export function LoadingState({ error, onRetry }: { error: unknown; onRetry(): void }) {
+export function LoadingState({ variant = 'group', error, onRetry }: LoadingStateProps) {
   return (
     <ScrollContent>
       {error ? (
         <ErrorState error={error} onRetry={onRetry} />
       ) : (
-        <Skeleton itemCount={4} lineWidths={['65%', '40%']} />
+        <Skeleton variant={variant} itemCount={4} lineWidths={['65%', '40%']} />
       )}
     </ScrollContent>
   );

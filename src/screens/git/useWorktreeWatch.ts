@@ -11,9 +11,9 @@ let watcherCount = 0;
 
 /**
  * While the screen is focused, reloads the git status, line counts and working diffs whenever the
- * project changes, and calls `onChange`. The host also reports a change when watching starts.
+ * project changes. The host also reports a change when watching starts.
  */
-export function useWorktreeWatch(projectId: string, onChange?: () => void): void {
+export function useWorktreeWatch(projectId: string): void {
   const { connection } = useSession();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
@@ -34,7 +34,6 @@ export function useWorktreeWatch(projectId: string, onChange?: () => void): void
   useServerFrame('git.changed', frame => {
     if (frame.projectId === projectId && isFocused) {
       dispatch(invalidateTags(['GitWorktree']));
-      onChange?.();
     }
   });
 }

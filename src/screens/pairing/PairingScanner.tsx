@@ -5,7 +5,6 @@ import { parsePairingLink } from '../../api/hostAddress';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { TextButton } from '../../components/TextButton';
 import { useServices } from '../../platform/ServicesContext';
 import { RADII } from '../../theme/measures';
 import { createStyleHook } from '../../theme/useTheme';
@@ -60,7 +59,11 @@ export function PairingScanner({ onLink }: { onLink(link: { url: string; code: s
           message="You can still type the address and the code below."
         >
           {state === 'denied' && (
-            <TextButton label="Open Settings" color="text" onPress={openSystemSettings} />
+            <Button
+              label="Open Settings"
+              onPress={openSystemSettings}
+              style={styles.settingsButton}
+            />
           )}
         </Callout>
       )}
@@ -97,5 +100,6 @@ const useStyles = createStyleHook(palette => ({
     borderRadius: RADII.window,
     pointerEvents: 'none',
   },
+  settingsButton: { marginTop: 6 },
   centered: { textAlign: 'center' },
 }));

@@ -5,6 +5,7 @@ import { AssistantButton } from '../../assistant/AssistantButton';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CatMark } from '../../components/CatMark';
+import { EdgeFade } from '../../components/EdgeFade';
 import { Icon, type IconName } from '../../components/Icon';
 import { useFooterOffset } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/routes';
@@ -44,30 +45,36 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   };
   return (
     <View style={[styles.column, padding]}>
-      <ScrollView contentContainerStyle={styles.introduction} showsVerticalScrollIndicator={false}>
-        <View style={styles.appIcon}>
-          <CatMark size={52} color="onPrimary" />
-        </View>
-        <AppText role="heading" variant="largeTitle" style={styles.name}>
-          Moggy
-        </AppText>
-        <AppText color="mutedText" style={styles.tagline}>
-          Follow and steer the coding agents on your own computer.
-        </AppText>
-        {HIGHLIGHTS.map(({ icon, color, title, detail }) => (
-          <View key={title} style={styles.highlight}>
-            <View style={styles.highlightIcon}>
-              <Icon name={icon} color={color} size={22} />
-            </View>
-            <View style={styles.highlightTexts}>
-              <AppText variant="bodyStrong">{title}</AppText>
-              <AppText variant="detail" color="mutedText">
-                {detail}
-              </AppText>
-            </View>
+      <View style={styles.scrollArea}>
+        <ScrollView
+          contentContainerStyle={styles.introduction}
+          showsVerticalScrollIndicator={false}
+        >
+          <View style={styles.appIcon}>
+            <CatMark size={52} color="onPrimary" />
           </View>
-        ))}
-      </ScrollView>
+          <AppText role="heading" variant="largeTitle" style={styles.name}>
+            Moggy
+          </AppText>
+          <AppText color="mutedText" style={styles.tagline}>
+            Follow and steer the coding agents on your own computer.
+          </AppText>
+          {HIGHLIGHTS.map(({ icon, color, title, detail }) => (
+            <View key={title} style={styles.highlight}>
+              <View style={styles.highlightIcon}>
+                <Icon name={icon} color={color} size={22} />
+              </View>
+              <View style={styles.highlightTexts}>
+                <AppText variant="bodyStrong">{title}</AppText>
+                <AppText variant="detail" color="mutedText">
+                  {detail}
+                </AppText>
+              </View>
+            </View>
+          ))}
+        </ScrollView>
+        <EdgeFade edge="bottom" height={16} />
+      </View>
       <Button label="Pair a computer" size="large" onPress={() => navigation.navigate('Pairing')} />
       <View style={styles.lastRow}>
         <Button
@@ -92,7 +99,8 @@ const useStyles = createStyleHook(palette => ({
     gap: 10,
     paddingHorizontal: 24,
   },
-  introduction: { flexGrow: 1, justifyContent: 'center', paddingBottom: 12 },
+  scrollArea: { flex: 1 },
+  introduction: { flexGrow: 1, justifyContent: 'center', paddingBottom: 16 },
   appIcon: {
     width: 80,
     height: 80,

@@ -1,10 +1,11 @@
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBottomInset } from '../../hooks/useLayout';
 
 /** Keeps what precedes it above the keyboard, or above the home bar. */
 export function KeyboardSpacer() {
-  const bottomInset = Math.max(useSafeAreaInsets().bottom - 8, 0);
+  const bottomInset = useBottomInset();
   // The library's `height` is a translation, so it is negative.
   const { height } = useReanimatedKeyboardAnimation();
   const style = useAnimatedStyle(() => ({ height: Math.max(-height.value, bottomInset) }));

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { useOverlays } from '../../../components/overlays/OverlayContext';
@@ -7,6 +7,7 @@ import { type PageHandle, WebViewPage } from '../../../components/WebViewPage';
 import { HTML as DOCUMENT_HTML } from '../../../generated/webviews/document';
 import { HTML as IMAGE_HTML } from '../../../generated/webviews/image';
 import { HTML as PDF_HTML } from '../../../generated/webviews/pdf';
+import { useExternalLink } from '../../../hooks/useExternalLink';
 import { useFooterClearance } from '../../../hooks/useLayout';
 import { useSession } from '../../../session/SessionContext';
 import { type FileLocation, resolveLink } from '../fileLocation';
@@ -49,7 +50,8 @@ export type PreviewPageProps = {
 
 export function PreviewPage({ projectId, path, content, onOpen }: PreviewPageProps) {
   const { connection } = useSession();
-  const { askConfirmation, showToast } = useOverlays();
+  const { showToast } = useOverlays();
+  const openExternalLink = useExternalLink();
   const pageRef = useRef<PageHandle<ToPreview>>(null);
   const [failure, setFailure] = useState<PreviewFailure>();
   const bottomInset = useFooterClearance();
@@ -58,21 +60,14 @@ export function PreviewPage({ projectId, path, content, onOpen }: PreviewPagePro
   const handleContentChange = useEffectEvent(sendContent);
   useEffect(() => handleContentChange(), [content]);
 
-  async function openLink(href: string) {
+  function openLink(href: string) {
     const location = resolveLink(path, href);
     if (location) {
       onOpen(location);
-    } else if (!/^(https?|mailto):/i.test(href)) {
+    } else if (/^(https?|mailto):/i.test(href)) {
+      openExternalLink(href);
+    } else {
       showToast('This link leads outside the project');
-    } else if (
-      await askConfirmation({
-        title: 'Open this link?',
-        message: href,
-        confirmLabel: 'Open',
-        isDestructive: false,
-      })
-    ) {
-      Linking.openURL(href).catch(() => showToast('No app can open this link'));
     }
   }
 

@@ -46,7 +46,7 @@ type SearchResultListProps = {
 export function SearchResultList({ projectId, query, onOpen }: SearchResultListProps) {
   const { results, error, query: finishedQuery, retrySearch } = useFileSearch(projectId, query);
   const rows = useMemo(() => results && buildResultRows(results), [results]);
-  const padding = { paddingHorizontal: 8, paddingBottom: useFooterClearance() };
+  const contentStyle = { flexGrow: 1, paddingHorizontal: 8, paddingBottom: useFooterClearance() };
 
   function renderRow({ item: row }: { item: ResultRow }) {
     switch (row.type) {
@@ -104,7 +104,7 @@ export function SearchResultList({ projectId, query, onOpen }: SearchResultListP
           </AppText>
         ) : null
       }
-      contentContainerStyle={padding}
+      contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />

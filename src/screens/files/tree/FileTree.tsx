@@ -31,7 +31,12 @@ export function FileTree({
   const { marks, refreshMarks } = useChangeMarks(projectId);
   const refreshAll = () => Promise.all([refreshTree(), refreshMarks()]);
   const refreshControl = usePullToRefresh(refreshAll);
-  const padding = { paddingHorizontal: 8, paddingTop: 8, paddingBottom: useFooterClearance() };
+  const contentStyle = {
+    flexGrow: 1,
+    paddingHorizontal: 8,
+    paddingTop: 8,
+    paddingBottom: useFooterClearance(),
+  };
   useWorktreeWatch(projectId);
 
   function renderRow({ item: row }: { item: TreeRow }) {
@@ -75,7 +80,7 @@ export function FileTree({
       ListHeaderComponent={header}
       ListEmptyComponent={renderPlaceholder()}
       refreshControl={refreshControl}
-      contentContainerStyle={padding}
+      contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

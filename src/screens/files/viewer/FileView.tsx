@@ -5,7 +5,7 @@ import { useAssistantFocus } from '../../../assistant/useAssistantFocus';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { joinMetadata } from '../../../utils/text';
 import { formatByteCount } from '../../../utils/formatByteCount';
-import { getFileName, getDirectoryPath } from '../../../utils/paths';
+import { describeDirectory, getFileName } from '../../../utils/paths';
 import type { FileLocation } from '../fileLocation';
 import { getPreviewKind, hasSourceToggle } from '../fileTypes';
 import { useFileDraft } from '../useFileDraft';
@@ -27,10 +27,7 @@ function createSubtitle(path: string, { isEditing, hasChanges, content }: TextFi
   if (isEditing) {
     return hasChanges ? 'Unsaved changes' : 'Editing';
   }
-  return joinMetadata(
-    getDirectoryPath(path) || 'Project root',
-    content && formatByteCount(content.size),
-  );
+  return joinMetadata(describeDirectory(path), content && formatByteCount(content.size));
 }
 
 type FileViewProps = FileLocation & {

@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Button } from '../../../components/Button';
+import { InertView } from '../../../components/InertView';
 import type { PageHandle } from '../../../components/WebViewPage';
 import { useFooterClearance } from '../../../hooks/useLayout';
 import { createStyleHook } from '../../../theme/useTheme';
@@ -39,7 +40,7 @@ export function SourceView({ file, ...pageProps }: SourceViewProps) {
   const isEditable = file.isEditing;
 
   return (
-    <View aria-hidden={file.conflict !== undefined} style={styles.view}>
+    <InertView isInert={file.conflict !== undefined}>
       {isEditable && <EditToolbar status={status} onCommand={sendCommand} />}
       <FileNotice file={file} />
       <Animated.View style={[styles.editor, keyboardStyle]}>
@@ -62,12 +63,11 @@ export function SourceView({ file, ...pageProps }: SourceViewProps) {
           />
         )}
       </Animated.View>
-    </View>
+    </InertView>
   );
 }
 
 const useStyles = createStyleHook(palette => ({
-  view: { flex: 1 },
   editor: {
     flex: 1,
     marginTop: 8,

@@ -1,7 +1,6 @@
 import type { ChangedFile } from '../../../api/generated';
 import { LineCounts } from '../../../components/LineCounts';
-import { getFileName } from '../../../utils/paths';
-import { describeDirectory } from '../ChangedFileRow';
+import { describeDirectory, getFileName } from '../../../utils/paths';
 import { DiffMenuButton } from './DiffMenuButton';
 import type { FilePosition } from './FileNavigator';
 

@@ -39,7 +39,7 @@ export function CommitList({ filter, selectedHash, emptyState, onOpen }: CommitL
     [currentData],
   );
   if (rows === undefined) {
-    return <LoadingState error={error} onRetry={refetch} />;
+    return <LoadingState variant="plain" error={error} onRetry={refetch} />;
   }
 
   function renderRow({ item: row }: ListRenderItemInfo<HistoryRow>) {

@@ -6,8 +6,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import type { ScreenProps } from '../../../navigation/routes';
 import { READING_COLUMN } from '../../../theme/surfaces';
-import { getFileName } from '../../../utils/paths';
-import { describeDirectory } from '../ChangedFileRow';
+import { describeDirectory, getFileName } from '../../../utils/paths';
 import { CommitList } from './CommitList';
 
 export function FileHistoryScreen({ route, navigation }: ScreenProps<'FileHistory'>) {
