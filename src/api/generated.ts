@@ -7,104 +7,6 @@ const injectedRtkApi = api.injectEndpoints({
     pairDevice: build.mutation<PairDeviceApiResponse, PairDeviceApiArg>({
       query: queryArg => ({ url: `/pair`, method: 'POST', body: queryArg.pairRequest }),
     }),
-    getCurrentDevice: build.query<GetCurrentDeviceApiResponse, GetCurrentDeviceApiArg>({
-      query: () => ({ url: `/device` }),
-    }),
-    unpairDevice: build.mutation<UnpairDeviceApiResponse, UnpairDeviceApiArg>({
-      query: () => ({ url: `/device`, method: 'DELETE' }),
-    }),
-    listProjects: build.query<ListProjectsApiResponse, ListProjectsApiArg>({
-      query: () => ({ url: `/projects` }),
-    }),
-    listCards: build.query<ListCardsApiResponse, ListCardsApiArg>({
-      query: queryArg => ({
-        url: `/cards`,
-        params: {
-          projectId: queryArg.projectId,
-          state: queryArg.state,
-          cursor: queryArg.cursor,
-        },
-      }),
-    }),
-    createCard: build.mutation<CreateCardApiResponse, CreateCardApiArg>({
-      query: queryArg => ({
-        url: `/cards`,
-        method: 'POST',
-        body: queryArg.cardCreate,
-        params: {
-          projectId: queryArg.projectId,
-        },
-      }),
-    }),
-    getCard: build.query<GetCardApiResponse, GetCardApiArg>({
-      query: queryArg => ({ url: `/cards/${encodeURIComponent(String(queryArg.cardId))}` }),
-    }),
-    deleteCard: build.mutation<DeleteCardApiResponse, DeleteCardApiArg>({
-      query: queryArg => ({
-        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}`,
-        method: 'DELETE',
-        params: {
-          updatedAt: queryArg.updatedAt,
-        },
-      }),
-    }),
-    approveCard: build.mutation<ApproveCardApiResponse, ApproveCardApiArg>({
-      query: queryArg => ({
-        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/approve`,
-        method: 'POST',
-        body: queryArg.cardActionRequest,
-      }),
-    }),
-    rejectCard: build.mutation<RejectCardApiResponse, RejectCardApiArg>({
-      query: queryArg => ({
-        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/reject`,
-        method: 'POST',
-        body: queryArg.cardActionRequest,
-      }),
-    }),
-    redispatchCard: build.mutation<RedispatchCardApiResponse, RedispatchCardApiArg>({
-      query: queryArg => ({
-        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/redispatch`,
-        method: 'POST',
-        body: queryArg.redispatchRequest,
-      }),
-    }),
-    cancelCard: build.mutation<CancelCardApiResponse, CancelCardApiArg>({
-      query: queryArg => ({
-        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/cancel`,
-        method: 'POST',
-        body: queryArg.cardActionRequest,
-      }),
-    }),
-    listFollowUps: build.query<ListFollowUpsApiResponse, ListFollowUpsApiArg>({
-      query: queryArg => ({
-        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/follow-ups`,
-      }),
-    }),
-    askFollowUp: build.mutation<AskFollowUpApiResponse, AskFollowUpApiArg>({
-      query: queryArg => ({
-        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/follow-up`,
-        method: 'POST',
-        body: queryArg.followUpRequest,
-      }),
-    }),
-    retryFollowUp: build.mutation<RetryFollowUpApiResponse, RetryFollowUpApiArg>({
-      query: queryArg => ({
-        url: `/follow-ups/${encodeURIComponent(String(queryArg.followUpId))}/retry`,
-        method: 'POST',
-      }),
-    }),
-    listAgentOptions: build.query<ListAgentOptionsApiResponse, ListAgentOptionsApiArg>({
-      query: queryArg => ({
-        url: `/agents/options`,
-        params: {
-          projectId: queryArg.projectId,
-        },
-      }),
-    }),
-    getCardLog: build.query<GetCardLogApiResponse, GetCardLogApiArg>({
-      query: queryArg => ({ url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/log` }),
-    }),
     getGitStatus: build.query<GetGitStatusApiResponse, GetGitStatusApiArg>({
       query: queryArg => ({
         url: `/git/status`,
@@ -307,6 +209,104 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getCurrentDevice: build.query<GetCurrentDeviceApiResponse, GetCurrentDeviceApiArg>({
+      query: () => ({ url: `/device` }),
+    }),
+    unpairDevice: build.mutation<UnpairDeviceApiResponse, UnpairDeviceApiArg>({
+      query: () => ({ url: `/device`, method: 'DELETE' }),
+    }),
+    listProjects: build.query<ListProjectsApiResponse, ListProjectsApiArg>({
+      query: () => ({ url: `/projects` }),
+    }),
+    listCards: build.query<ListCardsApiResponse, ListCardsApiArg>({
+      query: queryArg => ({
+        url: `/cards`,
+        params: {
+          projectId: queryArg.projectId,
+          state: queryArg.state,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    createCard: build.mutation<CreateCardApiResponse, CreateCardApiArg>({
+      query: queryArg => ({
+        url: `/cards`,
+        method: 'POST',
+        body: queryArg.cardCreate,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    getCard: build.query<GetCardApiResponse, GetCardApiArg>({
+      query: queryArg => ({ url: `/cards/${encodeURIComponent(String(queryArg.cardId))}` }),
+    }),
+    deleteCard: build.mutation<DeleteCardApiResponse, DeleteCardApiArg>({
+      query: queryArg => ({
+        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}`,
+        method: 'DELETE',
+        params: {
+          updatedAt: queryArg.updatedAt,
+        },
+      }),
+    }),
+    approveCard: build.mutation<ApproveCardApiResponse, ApproveCardApiArg>({
+      query: queryArg => ({
+        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/approve`,
+        method: 'POST',
+        body: queryArg.cardActionRequest,
+      }),
+    }),
+    rejectCard: build.mutation<RejectCardApiResponse, RejectCardApiArg>({
+      query: queryArg => ({
+        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/reject`,
+        method: 'POST',
+        body: queryArg.cardActionRequest,
+      }),
+    }),
+    redispatchCard: build.mutation<RedispatchCardApiResponse, RedispatchCardApiArg>({
+      query: queryArg => ({
+        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/redispatch`,
+        method: 'POST',
+        body: queryArg.redispatchRequest,
+      }),
+    }),
+    cancelCard: build.mutation<CancelCardApiResponse, CancelCardApiArg>({
+      query: queryArg => ({
+        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/cancel`,
+        method: 'POST',
+        body: queryArg.cardActionRequest,
+      }),
+    }),
+    listFollowUps: build.query<ListFollowUpsApiResponse, ListFollowUpsApiArg>({
+      query: queryArg => ({
+        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/follow-ups`,
+      }),
+    }),
+    askFollowUp: build.mutation<AskFollowUpApiResponse, AskFollowUpApiArg>({
+      query: queryArg => ({
+        url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/follow-up`,
+        method: 'POST',
+        body: queryArg.followUpRequest,
+      }),
+    }),
+    retryFollowUp: build.mutation<RetryFollowUpApiResponse, RetryFollowUpApiArg>({
+      query: queryArg => ({
+        url: `/follow-ups/${encodeURIComponent(String(queryArg.followUpId))}/retry`,
+        method: 'POST',
+      }),
+    }),
+    listAgentOptions: build.query<ListAgentOptionsApiResponse, ListAgentOptionsApiArg>({
+      query: queryArg => ({
+        url: `/agents/options`,
+        params: {
+          projectId: queryArg.projectId,
+        },
+      }),
+    }),
+    getCardLog: build.query<GetCardLogApiResponse, GetCardLogApiArg>({
+      query: queryArg => ({ url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/log` }),
+    }),
     listTerminalTabs: build.query<ListTerminalTabsApiResponse, ListTerminalTabsApiArg>({
       query: queryArg => ({
         url: `/terminal/tabs`,
@@ -420,73 +420,6 @@ export type GetHealthApiArg = void;
 export type PairDeviceApiResponse = /** status 200 Successful Response */ PairResponse;
 export type PairDeviceApiArg = {
   pairRequest: PairRequest;
-};
-export type GetCurrentDeviceApiResponse = /** status 200 Successful Response */ CurrentDevice;
-export type GetCurrentDeviceApiArg = void;
-export type UnpairDeviceApiResponse = unknown;
-export type UnpairDeviceApiArg = void;
-export type ListProjectsApiResponse = /** status 200 Successful Response */ ProjectList;
-export type ListProjectsApiArg = void;
-export type ListCardsApiResponse = /** status 200 Successful Response */ CardPage;
-export type ListCardsApiArg = {
-  projectId: string;
-  state?: CardState[] | null;
-  cursor?: string | null;
-};
-export type CreateCardApiResponse = /** status 200 Successful Response */ CardRead;
-export type CreateCardApiArg = {
-  projectId: string;
-  cardCreate: CardCreate;
-};
-export type GetCardApiResponse = /** status 200 Successful Response */ CardRead;
-export type GetCardApiArg = {
-  cardId: string;
-};
-export type DeleteCardApiResponse = /** status 200 Successful Response */ any;
-export type DeleteCardApiArg = {
-  cardId: string;
-  updatedAt: string;
-};
-export type ApproveCardApiResponse = /** status 200 Successful Response */ CardRead;
-export type ApproveCardApiArg = {
-  cardId: string;
-  cardActionRequest: CardActionRequest;
-};
-export type RejectCardApiResponse = /** status 200 Successful Response */ CardRead;
-export type RejectCardApiArg = {
-  cardId: string;
-  cardActionRequest: CardActionRequest;
-};
-export type RedispatchCardApiResponse = /** status 200 Successful Response */ CardRead;
-export type RedispatchCardApiArg = {
-  cardId: string;
-  redispatchRequest: RedispatchRequest;
-};
-export type CancelCardApiResponse = /** status 200 Successful Response */ CardRead;
-export type CancelCardApiArg = {
-  cardId: string;
-  cardActionRequest: CardActionRequest;
-};
-export type ListFollowUpsApiResponse = /** status 200 Successful Response */ FollowUpList;
-export type ListFollowUpsApiArg = {
-  cardId: string;
-};
-export type AskFollowUpApiResponse = /** status 200 Successful Response */ FollowUpRead;
-export type AskFollowUpApiArg = {
-  cardId: string;
-  followUpRequest: FollowUpRequest;
-};
-export type RetryFollowUpApiResponse = /** status 200 Successful Response */ FollowUpRead;
-export type RetryFollowUpApiArg = {
-  followUpId: string;
-};
-export type ListAgentOptionsApiResponse = /** status 200 Successful Response */ AgentOptionList;
-export type ListAgentOptionsApiArg = {
-  projectId: string;
-};
-export type GetCardLogApiResponse = /** status 200 Successful Response */ CardLog;
-export type GetCardLogApiArg = {
-  cardId: string;
 };
 export type GetGitStatusApiResponse = /** status 200 Successful Response */ GitStatus;
 export type GetGitStatusApiArg = {
@@ -607,6 +540,73 @@ export type SearchFilesApiArg = {
   query: string;
   projectId: string;
 };
+export type GetCurrentDeviceApiResponse = /** status 200 Successful Response */ CurrentDevice;
+export type GetCurrentDeviceApiArg = void;
+export type UnpairDeviceApiResponse = unknown;
+export type UnpairDeviceApiArg = void;
+export type ListProjectsApiResponse = /** status 200 Successful Response */ ProjectList;
+export type ListProjectsApiArg = void;
+export type ListCardsApiResponse = /** status 200 Successful Response */ CardPage;
+export type ListCardsApiArg = {
+  projectId: string;
+  state?: CardState[] | null;
+  cursor?: string | null;
+};
+export type CreateCardApiResponse = /** status 200 Successful Response */ CardRead;
+export type CreateCardApiArg = {
+  projectId: string;
+  cardCreate: CardCreate;
+};
+export type GetCardApiResponse = /** status 200 Successful Response */ CardRead;
+export type GetCardApiArg = {
+  cardId: string;
+};
+export type DeleteCardApiResponse = /** status 200 Successful Response */ any;
+export type DeleteCardApiArg = {
+  cardId: string;
+  updatedAt: string;
+};
+export type ApproveCardApiResponse = /** status 200 Successful Response */ CardRead;
+export type ApproveCardApiArg = {
+  cardId: string;
+  cardActionRequest: CardActionRequest;
+};
+export type RejectCardApiResponse = /** status 200 Successful Response */ CardRead;
+export type RejectCardApiArg = {
+  cardId: string;
+  cardActionRequest: CardActionRequest;
+};
+export type RedispatchCardApiResponse = /** status 200 Successful Response */ CardRead;
+export type RedispatchCardApiArg = {
+  cardId: string;
+  redispatchRequest: RedispatchRequest;
+};
+export type CancelCardApiResponse = /** status 200 Successful Response */ CardRead;
+export type CancelCardApiArg = {
+  cardId: string;
+  cardActionRequest: CardActionRequest;
+};
+export type ListFollowUpsApiResponse = /** status 200 Successful Response */ FollowUpList;
+export type ListFollowUpsApiArg = {
+  cardId: string;
+};
+export type AskFollowUpApiResponse = /** status 200 Successful Response */ FollowUpRead;
+export type AskFollowUpApiArg = {
+  cardId: string;
+  followUpRequest: FollowUpRequest;
+};
+export type RetryFollowUpApiResponse = /** status 200 Successful Response */ FollowUpRead;
+export type RetryFollowUpApiArg = {
+  followUpId: string;
+};
+export type ListAgentOptionsApiResponse = /** status 200 Successful Response */ AgentOptionList;
+export type ListAgentOptionsApiArg = {
+  projectId: string;
+};
+export type GetCardLogApiResponse = /** status 200 Successful Response */ CardLog;
+export type GetCardLogApiArg = {
+  cardId: string;
+};
 export type ListTerminalTabsApiResponse = /** status 200 Successful Response */ TerminalTabList;
 export type ListTerminalTabsApiArg = {
   projectId: string;
@@ -679,111 +679,6 @@ export type PairRequest = {
   code: string;
   deviceName: string;
   devicePublicKey: string;
-};
-export type CurrentDevice = {
-  id: string;
-};
-export type CardCounts = {
-  proposed: number;
-  approved: number;
-  inProgress: number;
-  blocked: number;
-  done: number;
-};
-export type ProjectRead = {
-  id: string;
-  name: string;
-  rootPath: string;
-  counts: CardCounts;
-  lastActivityAt: string;
-};
-export type CardState =
-  'proposed' | 'approved' | 'in_progress' | 'blocked' | 'done' | 'rejected' | 'cancelled';
-export type CardCreator = 'user' | 'agent' | 'assistant';
-export type CardEventRead = {
-  at: string;
-  from: CardState | null;
-  to: CardState;
-  note: string | null;
-};
-export type CardRead = {
-  id: string;
-  projectId: string;
-  title: string;
-  description: string;
-  state: CardState;
-  createdBy: CardCreator;
-  proposerName: string | null;
-  agentName: string | null;
-  agentId: string | null;
-  attemptCount: number;
-  queueReason: string | null;
-  waitingReason: string | null;
-  blockedReason: string | null;
-  summary: string | null;
-  changedFileCount: number | null;
-  addedLineCount: number | null;
-  deletedLineCount: number | null;
-  revision: number;
-  createdAt: string;
-  updatedAt: string;
-  history: CardEventRead[];
-};
-export type ProjectList = {
-  projects: ProjectRead[];
-  /** The newest blocked, waiting and proposed cards of all projects. */
-  attentionCards: CardRead[];
-};
-export type CardPage = {
-  cards: CardRead[];
-  nextCursor: string | null;
-};
-export type CardCreate = {
-  title: string;
-  description?: string;
-  agentName?: string | null;
-  createdBy?: 'user' | 'assistant';
-  /** Becomes the card's id, so that a repeated request creates no second card. */
-  requestId?: string | null;
-};
-export type CardActionRequest = {
-  updatedAt: string;
-};
-export type RedispatchRequest = {
-  updatedAt: string;
-  note?: string | null;
-};
-export type FollowUpStatus = 'answering' | 'answered' | 'failed';
-export type FollowUpRead = {
-  id: string;
-  cardId: string;
-  question: string;
-  status: FollowUpStatus;
-  responderName: string;
-  isFromRecords: boolean;
-  answer: string | null;
-  failureReason: string | null;
-  createdAt: string;
-};
-export type FollowUpList = {
-  followUps: FollowUpRead[];
-  /** Why no question can be answered, if so. */
-  unavailableReason: string | null;
-};
-export type FollowUpRequest = {
-  updatedAt: string;
-  question: string;
-};
-export type AgentOption = {
-  name: string;
-  isInstalled: boolean;
-  isDefault: boolean;
-};
-export type AgentOptionList = {
-  options: AgentOption[];
-};
-export type CardLog = {
-  text: string;
 };
 export type GitOperation = 'merge' | 'rebase' | 'cherry_pick' | 'revert';
 export type GitBranch = {
@@ -982,6 +877,111 @@ export type SearchResults = {
   paths: string[];
   matches: ContentMatch[];
   isTruncated: boolean;
+};
+export type CurrentDevice = {
+  id: string;
+};
+export type CardCounts = {
+  proposed: number;
+  approved: number;
+  inProgress: number;
+  blocked: number;
+  done: number;
+};
+export type ProjectRead = {
+  id: string;
+  name: string;
+  rootPath: string;
+  counts: CardCounts;
+  lastActivityAt: string;
+};
+export type CardState =
+  'proposed' | 'approved' | 'in_progress' | 'blocked' | 'done' | 'rejected' | 'cancelled';
+export type CardCreator = 'user' | 'agent' | 'assistant';
+export type CardEventRead = {
+  at: string;
+  from: CardState | null;
+  to: CardState;
+  note: string | null;
+};
+export type CardRead = {
+  id: string;
+  projectId: string;
+  title: string;
+  description: string;
+  state: CardState;
+  createdBy: CardCreator;
+  proposerName: string | null;
+  agentName: string | null;
+  agentId: string | null;
+  attemptCount: number;
+  queueReason: string | null;
+  waitingReason: string | null;
+  blockedReason: string | null;
+  summary: string | null;
+  changedFileCount: number | null;
+  addedLineCount: number | null;
+  deletedLineCount: number | null;
+  revision: number;
+  createdAt: string;
+  updatedAt: string;
+  history: CardEventRead[];
+};
+export type ProjectList = {
+  projects: ProjectRead[];
+  /** The newest blocked, waiting and proposed cards of all projects. */
+  attentionCards: CardRead[];
+};
+export type CardPage = {
+  cards: CardRead[];
+  nextCursor: string | null;
+};
+export type CardCreate = {
+  title: string;
+  description?: string;
+  agentName?: string | null;
+  createdBy?: 'user' | 'assistant';
+  /** Becomes the card's id, so that a repeated request creates no second card. */
+  requestId?: string | null;
+};
+export type CardActionRequest = {
+  updatedAt: string;
+};
+export type RedispatchRequest = {
+  updatedAt: string;
+  note?: string | null;
+};
+export type FollowUpStatus = 'answering' | 'answered' | 'failed';
+export type FollowUpRead = {
+  id: string;
+  cardId: string;
+  question: string;
+  status: FollowUpStatus;
+  responderName: string;
+  isFromRecords: boolean;
+  answer: string | null;
+  failureReason: string | null;
+  createdAt: string;
+};
+export type FollowUpList = {
+  followUps: FollowUpRead[];
+  /** Why no question can be answered, if so. */
+  unavailableReason: string | null;
+};
+export type FollowUpRequest = {
+  updatedAt: string;
+  question: string;
+};
+export type AgentOption = {
+  name: string;
+  isInstalled: boolean;
+  isDefault: boolean;
+};
+export type AgentOptionList = {
+  options: AgentOption[];
+};
+export type CardLog = {
+  text: string;
 };
 export type TerminalStatus = 'working' | 'waiting' | 'blocked' | 'done' | 'idle';
 export type TerminalTab = {
@@ -1290,29 +1290,6 @@ export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
   usePairDeviceMutation,
-  useGetCurrentDeviceQuery,
-  useLazyGetCurrentDeviceQuery,
-  useUnpairDeviceMutation,
-  useListProjectsQuery,
-  useLazyListProjectsQuery,
-  useListCardsQuery,
-  useLazyListCardsQuery,
-  useCreateCardMutation,
-  useGetCardQuery,
-  useLazyGetCardQuery,
-  useDeleteCardMutation,
-  useApproveCardMutation,
-  useRejectCardMutation,
-  useRedispatchCardMutation,
-  useCancelCardMutation,
-  useListFollowUpsQuery,
-  useLazyListFollowUpsQuery,
-  useAskFollowUpMutation,
-  useRetryFollowUpMutation,
-  useListAgentOptionsQuery,
-  useLazyListAgentOptionsQuery,
-  useGetCardLogQuery,
-  useLazyGetCardLogQuery,
   useGetGitStatusQuery,
   useLazyGetGitStatusQuery,
   useGetGitBranchQuery,
@@ -1349,6 +1326,29 @@ export const {
   useLazyGetFileDataQuery,
   useSearchFilesQuery,
   useLazySearchFilesQuery,
+  useGetCurrentDeviceQuery,
+  useLazyGetCurrentDeviceQuery,
+  useUnpairDeviceMutation,
+  useListProjectsQuery,
+  useLazyListProjectsQuery,
+  useListCardsQuery,
+  useLazyListCardsQuery,
+  useCreateCardMutation,
+  useGetCardQuery,
+  useLazyGetCardQuery,
+  useDeleteCardMutation,
+  useApproveCardMutation,
+  useRejectCardMutation,
+  useRedispatchCardMutation,
+  useCancelCardMutation,
+  useListFollowUpsQuery,
+  useLazyListFollowUpsQuery,
+  useAskFollowUpMutation,
+  useRetryFollowUpMutation,
+  useListAgentOptionsQuery,
+  useLazyListAgentOptionsQuery,
+  useGetCardLogQuery,
+  useLazyGetCardLogQuery,
   useListTerminalTabsQuery,
   useLazyListTerminalTabsQuery,
   useReopenMainTerminalMutation,

@@ -30,13 +30,14 @@ from moggy.terminal import router as terminal
 from moggy.tmux import TmuxServer
 from moggy.user_environment import UserEnvironment
 
+# Routes are tried in order, and the app makes git and files requests most often.
 AUTHENTICATED_ROUTERS = (
+    git.router,
+    files.router,
     devices.router,
     events.router,
     cards.router,
     agents.router,
-    git.router,
-    files.router,
     terminal.router,
     assistant.router,
     notifications.router,

@@ -1,6 +1,7 @@
 """Serves the application on loopback, on mesh interfaces, and on an explicit address."""
 
 import asyncio
+import gc
 import logging
 import socket
 from collections.abc import Callable, Iterator
@@ -44,6 +45,8 @@ def serve_app(
             sockets.append(_create_listener(explicit_address, sockets[0].getsockname()[1]))
     record = HostRecord(port=sockets[0].getsockname()[1], explicit_address=explicit_address)
     write_host_record(app.state.settings.data_directory, record)
+    # Otherwise each full collection walks every imported module, and delays a request.
+    gc.freeze()
     uvloop.run(_serve_sockets(app, sockets, record, list_additional_addresses))
 
 

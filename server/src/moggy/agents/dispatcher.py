@@ -8,7 +8,7 @@ from pathlib import Path
 
 from moggy.agents.card_queue import CardQueue
 from moggy.agents.models import Run, RunStatus
-from moggy.agents.queries import list_open_runs
+from moggy.agents.queries import list_busy_runs, list_open_runs
 from moggy.agents.run_events import RunEventHandler
 from moggy.agents.run_lifecycle import RunLifecycle
 from moggy.agents.run_monitor import RunMonitor
@@ -35,6 +35,8 @@ class Dispatcher:
     ) -> None:
         # Called with the card's id, or None, after another process wrote to the database.
         self.database_change_listeners: list[Callable[[str | None], None]] = []
+        # Whether the last pass completed and left no run that holds a slot.
+        self.is_idle = False
         self.panes = panes
         self.lifecycle = lifecycle
         self._database = database
@@ -49,6 +51,7 @@ class Dispatcher:
         """Apply spooled events, reconcile runs with tmux, then start approved cards."""
         # The concurrent action that made a card stale has scheduled a pass that repeats the step.
         with self._lock, suppress(StaleCardError):
+            self.is_idle = False
             # Panes are listed first: the last events of a pane that is dead now are in the spool.
             panes = self._list_panes()
             self._apply_spool_events()
@@ -57,6 +60,8 @@ class Dispatcher:
             self._queue.drain()
             if panes:
                 self._monitor.poll_runs()
+            with self._database.begin() as session:
+                self.is_idle = not list_busy_runs(session)
 
     def close_run(self, run_id: str, blocked_reason: str) -> None:
         """End a run at the user's request. A card that it was working on becomes Blocked."""

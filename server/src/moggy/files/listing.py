@@ -27,11 +27,13 @@ def list_directory(
     ignored_names = _find_ignored_names(git, [entry.name for entry in entries])
     prefix = "".join(f"{part}/" for part in parse_client_path(client_path).parts)
     nodes = []
-    for entry in entries:
-        path = encode_path(prefix + entry.name)
-        # An agent may delete an entry during the listing.
-        with convert_os_errors(path), suppress(FileNotFoundError):
-            nodes.append(_create_node(project_directory, entry, path, entry.name in ignored_names))
+    with convert_os_errors(client_path):
+        for entry in entries:
+            path = encode_path(prefix + entry.name)
+            is_ignored = entry.name in ignored_names
+            # An agent may delete an entry during the listing.
+            with suppress(FileNotFoundError):
+                nodes.append(_create_node(project_directory, entry, path, is_ignored))
     return sorted(nodes, key=_get_sort_key)
 
 

@@ -2,6 +2,7 @@
 
 import hashlib
 import os
+import stat
 from dataclasses import dataclass, replace
 from functools import cached_property
 from itertools import chain
@@ -9,6 +10,7 @@ from pathlib import Path
 
 from moggy.git.changed_files import (
     ABSENT_MODE,
+    MAX_FILE_BYTES,
     OUTSIDE_INDEX,
     SUBMODULE_MODE,
     UNSTAGED,
@@ -193,10 +195,12 @@ def _locate_working_file(repository: Repository, path: str) -> Path:
 
 def _read_regular_file_patch(repository: Repository, path: str) -> FilePatch | None:
     """Return None for a file that `diff --no-index` would misread or take too long to read."""
-    file_path = _locate_working_file(repository, path)
-    # It would follow a symlink to a directory, and read standard input for `-`.
-    is_supported = path != "-" and file_path.is_file() and not file_path.is_symlink()
-    if not is_supported or get_large_file_signature(repository, path):
+    try:
+        file_status = _locate_working_file(repository, path).lstat()
+    except OSError:
+        return None
+    # It would read standard input for `-`, and follow a symlink to a directory.
+    if path == "-" or not stat.S_ISREG(file_status.st_mode) or file_status.st_size > MAX_FILE_BYTES:
         return None
     options = ("--raw", *_PATCH_OPTIONS)
     output = run_diff(repository, OUTSIDE_INDEX, options, (os.devnull, path), MAX_PATCH_BYTES)
