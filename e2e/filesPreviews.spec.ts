@@ -52,6 +52,20 @@ test('a PDF draws Japanese text whose font is not embedded', async ({
   );
 });
 
+test('a PDF shows in an engine whose streams are not iterable, as on iOS', async ({
+  page,
+  project,
+  files,
+  openFiles,
+}) => {
+  await page.addInitScript('delete ReadableStream.prototype[Symbol.asyncIterator]');
+  project.writeFile('a.pdf', createPdf([[drawText('Invoice', 50, 700)]]));
+
+  await openFiles('a.pdf');
+
+  await expect(files.preview.getByText('Invoice')).toBeAttached();
+});
+
 test('a PDF renders only the pages near the viewport', async ({ project, files, openFiles }) => {
   const pages = Array.from({ length: 200 }, (_, index) => [
     drawText(`Sheet ${index + 1}`, 50, 700),

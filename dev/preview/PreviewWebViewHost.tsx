@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import type { WebViewHostProps } from '../../src/platform/webViewHost';
@@ -13,7 +13,8 @@ export function PreviewWebViewHost({ ref, html, label, style, onMessage }: WebVi
   useImperativeHandle(ref, () => ({
     postMessage: data => frameRef.current?.contentWindow?.postMessage(data, '*'),
   }));
-  useEffect(() => {
+  // A small page reports that it is ready before passive effects run.
+  useLayoutEffect(() => {
     function handleMessage(event: MessageEvent<string>) {
       if (event.source === frameRef.current?.contentWindow) {
         onMessage(event.data);

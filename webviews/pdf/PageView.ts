@@ -61,7 +61,8 @@ export class PageView {
 
     const container = createElement('div', 'text-layer');
     container.style.setProperty('--total-scale-factor', String(scale));
-    const textContentSource = await page.getTextContent();
+    // `getTextContent` iterates over this stream with `for await`, which WebKit does not support.
+    const textContentSource = page.streamTextContent();
     await new TextLayer({
       container,
       textContentSource,
