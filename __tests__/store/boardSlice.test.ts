@@ -24,6 +24,8 @@ async function createBoardStore() {
     store,
     receiveEvent: (card: CardRead) =>
       store.dispatch(frameReceived({ type: 'card.updated', card, project })),
+    receiveDeletion: (cardId: string) =>
+      store.dispatch(frameReceived({ type: 'card.deleted', cardId, project })),
     async receiveBoard(cards: CardRead[]) {
       host.addRoute('GET', '/cards', () => ({ cards, nextCursor: null }));
       await store.dispatch(api.endpoints.listCards.initiate({ projectId: PROJECT_ID }));
@@ -47,6 +49,15 @@ test('a slow response does not remove a card that an event has just added', asyn
   await receiveBoard([]);
 
   expect(selectCard(store.getState(), CARD.id)).toEqual(CARD);
+});
+
+test('a slow response does not restore a deleted card', async () => {
+  const { store, receiveDeletion, receiveBoard } = await createBoardStore();
+  receiveDeletion(CARD.id);
+
+  await receiveBoard([CARD]);
+
+  expect(selectCard(store.getState(), CARD.id)).toBeUndefined();
 });
 
 test('a card that left the board while the app was offline is removed', async () => {

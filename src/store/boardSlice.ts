@@ -12,7 +12,7 @@ export type BoardState = {
   attentionIds: Record<string, true>;
   /** By project id, the cursor of the next Done page. An absent key means no board is loaded. */
   doneCursors: Record<string, string | null>;
-  /** Cards that an event changed on the current socket. No list response is newer than these. */
+  /** Cards that an event changed or deleted on the current socket. No list response is newer than these. */
   liveIds: Record<string, true>;
   /** When the data was last known to be current, in milliseconds. */
   lastUpdatedAt: number | null;
@@ -34,6 +34,10 @@ export function needsAttention(card: CardRead): boolean {
 
 function storeCard(state: BoardState, card: CardRead): void {
   const storedCard = state.cards[card.id];
+  if (storedCard === undefined && state.liveIds[card.id]) {
+    // The response was overtaken by the event that deleted its card.
+    return;
+  }
   if (storedCard === undefined || storedCard.revision < card.revision) {
     state.cards[card.id] = card;
   }
@@ -109,6 +113,7 @@ export const boardSlice = createSlice({
           state.projects[frame.project.id] = frame.project;
         } else if (frame.type === 'card.deleted') {
           removeCard(state, frame.cardId);
+          state.liveIds[frame.cardId] = true;
           state.projects[frame.project.id] = frame.project;
         }
       })
