@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
     marginBottom: -4,
     paddingHorizontal: 4,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: 10 },
 });

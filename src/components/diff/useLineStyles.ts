@@ -29,7 +29,7 @@ export const useLineStyles = createStyleHook(palette => ({
   addedGutter: { color: palette.success },
   deletedGutter: { color: palette.danger },
 
-  code: { ...TEXT_STYLES.code, flex: 1, color: palette.text },
+  code: { ...TEXT_STYLES.code, flex: 1, minWidth: 0, color: palette.text },
   note: { color: palette.mutedText, fontStyle: 'italic' },
   contextWord: {},
   addedWord: { backgroundColor: applyOpacity(palette.success, WORD_TINT_OPACITY) },

@@ -5,6 +5,7 @@ import { useListCardsQuery } from '../../api/generated';
 import { CircleButton } from '../../components/CircleButton';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { selectWaitingCount } from '../../store/boardSelectors';
 import { useAppSelector, useIsOnline } from '../../store/hooks';
 import { formatCount, joinMetadata } from '../../utils/text';
@@ -35,16 +36,22 @@ export function BoardSection({ project, params }: SectionProps) {
 
   function renderContent() {
     if (error && !isLoaded) {
-      return <ErrorState error={error} onRetry={refetch} />;
+      return (
+        <ScrollContent>
+          <ErrorState error={error} onRetry={refetch} />
+        </ScrollContent>
+      );
     }
     if (isEmpty) {
       return (
-        <EmptyState
-          icon="bulb-outline"
-          title="No cards yet"
-          message="Describe a task and approve it. An agent on your computer does the work."
-          action={{ label: 'Propose a card', onPress: openProposalForm, isDisabled: !isOnline }}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="bulb-outline"
+            title="No cards yet"
+            message="Describe a task and approve it. An agent on your computer does the work."
+            action={{ label: 'Propose a card', onPress: openProposalForm, isDisabled: !isOnline }}
+          />
+        </ScrollContent>
       );
     }
     return (

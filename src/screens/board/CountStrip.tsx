@@ -53,7 +53,14 @@ export function CountStrip({ counts, selectedIndex, onSelect }: CountStripProps)
 
 const useStyles = createStyleHook(palette => ({
   strip: { flexDirection: 'row', marginHorizontal: GUTTER, marginTop: 8, marginBottom: 2 },
-  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 8, borderRadius: RADII.card },
+  tab: {
+    flexGrow: 1,
+    minWidth: 52,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 8,
+    borderRadius: RADII.card,
+  },
   selected: { backgroundColor: palette.selected },
   countRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   label: { fontWeight: '500' },

@@ -1,6 +1,7 @@
 import { getErrorCode } from '../../api/HostError';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
+import { ScrollContent } from '../../components/ScrollContent';
 
 const EXPLANATIONS: Record<string, { icon: IconName; title: string; message: string }> = {
   file_not_found: {
@@ -37,9 +38,13 @@ const EXPLANATIONS: Record<string, { icon: IconName; title: string; message: str
 
 export function FileErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const explanation = EXPLANATIONS[getErrorCode(error) ?? ''];
-  return explanation ? (
-    <EmptyState {...explanation} action={{ label: 'Try again', onPress: onRetry }} />
-  ) : (
-    <ErrorState error={error} onRetry={onRetry} />
+  return (
+    <ScrollContent>
+      {explanation ? (
+        <EmptyState {...explanation} action={{ label: 'Try again', onPress: onRetry }} />
+      ) : (
+        <ErrorState error={error} onRetry={onRetry} />
+      )}
+    </ScrollContent>
   );
 }

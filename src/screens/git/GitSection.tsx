@@ -49,15 +49,23 @@ export function GitSection({ project }: SectionProps) {
     subtitle: status && describeBranch(status.branch),
   };
   const tabs = <SegmentedControl<TabName> segments={TABS} selectedValue={tab} onSelect={setTab} />;
-  const hasNoRepository = getErrorCode(error) === 'not_a_repository';
-  if (status === undefined || hasNoRepository) {
+  if (getErrorCode(error) === 'not_a_repository') {
     return (
-      <Screen title={project.name} toolbar={!error && tabs} footer={<SectionFooter />}>
-        {hasNoRepository ? (
-          <NoRepositoryState onRetry={refetch} />
-        ) : (
-          <LoadingState error={error} onRetry={refetch} />
-        )}
+      <Screen title={project.name} footer={<SectionFooter />}>
+        <NoRepositoryState onRetry={refetch} />
+      </Screen>
+    );
+  }
+  if (status === undefined) {
+    const list = (
+      <>
+        {!error && tabs}
+        <LoadingState error={error} onRetry={refetch} />
+      </>
+    );
+    return (
+      <Screen title={project.name} footer={<SectionFooter />}>
+        {isWide && !error ? <SplitView list={list} detail={null} /> : list}
       </Screen>
     );
   }

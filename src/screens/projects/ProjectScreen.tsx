@@ -2,6 +2,7 @@ import { useAssistantFocus } from '../../assistant/useAssistantFocus';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
+import { ScrollContent } from '../../components/ScrollContent';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectProject } from '../../store/boardSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -23,12 +24,14 @@ export function ProjectScreen({ route: { params }, navigation }: ScreenProps<'Pr
   if (project === undefined) {
     return (
       <Screen title="Project" footer={<ScreenFooter />}>
-        <EmptyState
-          icon="folder-outline"
-          title="This project isn’t available"
-          message="It may have been removed from your computer."
-          action={{ label: 'All projects', onPress: () => navigation.popTo('Projects') }}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="folder-outline"
+            title="This project isn’t available"
+            message="It may have been removed from your computer."
+            action={{ label: 'All projects', onPress: () => navigation.popTo('Projects') }}
+          />
+        </ScrollContent>
       </Screen>
     );
   }

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { TerminalTab } from '../../api/generated';
@@ -8,11 +8,11 @@ import { CircleButton } from '../../components/CircleButton';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
 import { useOverlays } from '../../components/overlays/OverlayContext';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { Skeleton } from '../../components/Skeleton';
 import { useBackButton } from '../../hooks/useBackButton';
 import type { ScreenProps } from '../../navigation/routes';
 import { useIsOnline } from '../../store/hooks';
-import { GUTTER } from '../../theme/measures';
 import { SectionFooter } from '../projects/SectionFooter';
 import type { SectionProps } from '../projects/sections';
 import { PaneFooter } from './PaneFooter';
@@ -63,9 +63,7 @@ export function TerminalSection({ project, params }: SectionProps) {
       return error ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : (
-        <View style={styles.loading}>
-          <Skeleton itemCount={1} lineWidths={['55%', '80%', '70%', '35%']} />
-        </View>
+        <Skeleton itemCount={1} lineWidths={['55%', '80%', '70%', '35%']} />
       );
     }
     return params.agentId === undefined ? (
@@ -123,10 +121,8 @@ export function TerminalSection({ project, params }: SectionProps) {
           footer={!isCompact && <PaneFooter projectId={project.id} tab={selectedTab} />}
         />
       ) : (
-        renderPlaceholder()
+        <ScrollContent>{renderPlaceholder()}</ScrollContent>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ loading: { padding: GUTTER } });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { useOverlays } from '../../../components/overlays/OverlayContext';
+import { ScrollContent } from '../../../components/ScrollContent';
 import { type PageHandle, WebViewPage } from '../../../components/WebViewPage';
 import { HTML as DOCUMENT_HTML } from '../../../generated/webviews/document';
 import { HTML as IMAGE_HTML } from '../../../generated/webviews/image';
@@ -96,7 +97,11 @@ export function PreviewPage({ projectId, path, content, onOpen }: PreviewPagePro
   }
 
   if (failure) {
-    return <EmptyState {...FAILURE_STATES[failure]} />;
+    return (
+      <ScrollContent>
+        <EmptyState {...FAILURE_STATES[failure]} />
+      </ScrollContent>
+    );
   }
   return (
     <WebViewPage<ToPreview, FromPreview>

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { getErrorCode } from '../../../api/HostError';
 import { EmptyState } from '../../../components/EmptyState';
+import { ScrollContent } from '../../../components/ScrollContent';
 import { formatByteCount } from '../../../utils/formatByteCount';
 import { FileErrorState } from '../FileErrorState';
 import type { FileLocation } from '../fileLocation';
@@ -41,11 +42,13 @@ export function TextFileBody({
   }
   if (content?.readOnlyReason === 'binary' && !file.isEditing) {
     return (
-      <EmptyState
-        icon={getFileAppearance(path).icon}
-        title="Not previewable"
-        message={`Binary file · ${formatByteCount(content.size)}`}
-      />
+      <ScrollContent>
+        <EmptyState
+          icon={getFileAppearance(path).icon}
+          title="Not previewable"
+          message={`Binary file · ${formatByteCount(content.size)}`}
+        />
+      </ScrollContent>
     );
   }
   if (isMarkdownPreview) {

@@ -8,7 +8,7 @@ import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { TextButton } from '../../../components/TextButton';
 import { useIsOnline } from '../../../store/hooks';
-import { GUTTER, TOUCH_TARGET } from '../../../theme/measures';
+import { BAR_FONT_SCALE_LIMIT, GUTTER, TOUCH_TARGET } from '../../../theme/measures';
 import { applyOpacity, TINT_OPACITY } from '../../../theme/palette';
 import { createStyleHook } from '../../../theme/useTheme';
 import { useIsBesideList } from '../SplitView';
@@ -118,7 +118,12 @@ export function WorkingDiffPane({
                 {header.title}
               </AppText>
             )}
-            <AppText variant="metadata" color="mutedText" numberOfLines={1}>
+            <AppText
+              variant="metadata"
+              color="mutedText"
+              numberOfLines={1}
+              maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+            >
               {staged ? 'Staged' : 'Not staged'}
               {isBesideList && <> · {header.subtitle}</>}
             </AppText>
