@@ -97,6 +97,6 @@ def _publish_database_change(core: CoreServices, card_id: str | None) -> None:
     if card_id is None:
         clear_project_directory_cache()
         core.devices.close_revoked_connections()
-        core.event_hub.publish(ProjectsChangedFrame())
+        core.event_hub.publish_frame(ProjectsChangedFrame())
     else:
         core.cards.publish_card(card_id)

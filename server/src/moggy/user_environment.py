@@ -94,7 +94,7 @@ class UserEnvironment:
         self.variables = variables
         self._load = load
 
-    def refresh(self) -> None:
+    def refresh_variables(self) -> None:
         if self._load is None:
             return
         try:
@@ -107,5 +107,5 @@ def create_login_environment() -> UserEnvironment:
     environment = UserEnvironment(
         dict(os.environ), lambda: load_shell_profile(os.environ).variables
     )
-    environment.refresh()
+    environment.refresh_variables()
     return environment

@@ -50,8 +50,8 @@ class Board:
         response = self.host.post_action(self.get_card(card), action, **fields)
         return response.raise_for_status().json()
 
-    def synchronize(self):
-        self.host.app.state.dispatcher.synchronize()
+    def synchronize_runs(self):
+        self.host.app.state.dispatcher.synchronize_runs()
 
     def get_run(self, card):
         with self.host.core.database.begin() as session:

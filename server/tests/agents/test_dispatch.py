@@ -139,7 +139,7 @@ def test_report_from_an_older_run_is_ignored(board, run_moggy):
     (board.host.settings.runs_directory / first_run_id).mkdir()
 
     run_moggy("report", "done", "Late", MOGGY_RUN_ID=first_run_id).check_returncode()
-    board.synchronize()
+    board.synchronize_runs()
 
     assert board.get_card(card)["state"] == "in_progress"
 

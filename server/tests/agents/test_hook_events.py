@@ -18,7 +18,7 @@ def send_hook(board, card, run_moggy):
         payload = json.dumps({"hook_event_name": event_name, **fields})
         result = run_moggy("hook", standard_input=payload, MOGGY_RUN_ID=board.get_run(card).id)
         result.check_returncode()
-        board.synchronize()
+        board.synchronize_runs()
         return result.stdout
 
     return send

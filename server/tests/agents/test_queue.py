@@ -23,7 +23,7 @@ def test_agent_holds_its_slot_until_its_turn_ends(board):
     board.wait_for_card(first_card, state="done")
 
     second_card = board.approve_card("Second")
-    board.synchronize()
+    board.synchronize_runs()
 
     assert board.get_card(second_card)["queueReason"] == "Next in line, after agent-1"
 

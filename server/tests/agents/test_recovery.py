@@ -29,7 +29,7 @@ def test_restarted_host_reattaches_to_a_live_run(board, start_board):
     board.host.stop()
 
     restarted_board = start_board()
-    restarted_board.synchronize()
+    restarted_board.synchronize_runs()
 
     assert restarted_board.get_pane(card).process_id == process_id
     restarted_board.run_in_pane(card, 'moggy report done "Fixed"')
@@ -81,7 +81,7 @@ def test_run_recorded_but_never_launched_is_launched(board, start_board):
     apply_action_while_stopped(board, card, CardAction.APPROVE)
     board.host.app.state.dispatcher.lifecycle.launch_listeners.append(crash)
     with pytest.raises(SimulatedCrash):
-        board.synchronize()
+        board.synchronize_runs()
 
     restarted_board = start_board()
 
@@ -104,7 +104,7 @@ def test_cancel_interrupted_by_a_stop_is_completed(board, start_board):
     board.host.stop()
     apply_action_while_stopped(board, card, CardAction.CANCEL)
 
-    start_board().synchronize()
+    start_board().synchronize_runs()
 
     assert not is_process_alive(process_id)
 
@@ -134,7 +134,7 @@ def test_clock_jump_starts_no_second_process(board, day_count):
     process_id = board.get_pane(card).process_id
 
     board.backdate_run(card, days=day_count)
-    board.synchronize()
+    board.synchronize_runs()
 
     assert (board.count_panes(), board.get_pane(card).process_id) == (1, process_id)
     assert board.get_card(card)["updatedAt"] == card["updatedAt"]
@@ -158,6 +158,6 @@ def test_malformed_spool_file_is_discarded(board):
     path = board.host.settings.spool_directory / "0.json"
     path.write_bytes(b'{"type": "rep')
 
-    board.synchronize()
+    board.synchronize_runs()
 
     assert not path.exists()

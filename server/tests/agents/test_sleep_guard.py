@@ -37,7 +37,7 @@ def test_battery_keeps_the_computer_awake_only_while_a_card_runs(board, create_g
     guard.update_assertion()
     process_id = board.read_process_id("caffeinate")
     board.apply_action(card, "cancel")
-    board.synchronize()
+    board.synchronize_runs()
 
     guard.update_assertion()
 

@@ -40,7 +40,7 @@ def test_hanging_profile_keeps_the_current_variables(environment):
         environment, lambda: load_shell_profile(environment, timeout_seconds=0.5).variables
     )
 
-    user_environment.refresh()
+    user_environment.refresh_variables()
 
     assert user_environment.variables == environment
 

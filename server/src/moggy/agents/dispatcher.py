@@ -47,7 +47,7 @@ class Dispatcher:
         self._lock = threading.Lock()
         self._may_have_panes = True
 
-    def synchronize(self) -> None:
+    def synchronize_runs(self) -> None:
         """Apply spooled events, reconcile runs with tmux, then start approved cards."""
         # The concurrent action that made a card stale has scheduled a pass that repeats the step.
         with self._lock, suppress(StaleCardError):
@@ -57,7 +57,7 @@ class Dispatcher:
             self._apply_spool_events()
             if panes is not None:
                 self._reconcile_runs(panes)
-            self._queue.drain()
+            self._queue.start_approved_cards()
             if panes:
                 self._monitor.poll_runs()
             with self._database.begin() as session:
@@ -74,7 +74,7 @@ class Dispatcher:
                 self.lifecycle.fail_run(session, run, blocked_reason)
             with self._database.begin() as session:
                 self.lifecycle.close_run(session, session.get_one(Run, run_id))
-        self.synchronize()
+        self.synchronize_runs()
 
     def _list_panes(self) -> dict[str, Pane] | None:
         """Return None if tmux is not asked or does not answer, which says nothing of its panes."""
@@ -106,7 +106,7 @@ class Dispatcher:
             self._reconcile_run(run, panes.get(run.id))
         # These runs were deleted with their card or project.
         for run_id in panes.keys() - {run.id for run in open_runs}:
-            self.panes.remove(run_id)
+            self.panes.remove_run(run_id)
 
     def _reconcile_run(self, run: Run, pane: Pane | None) -> None:
         is_running = run.status is not RunStatus.EXITED

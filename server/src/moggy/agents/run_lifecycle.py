@@ -43,7 +43,7 @@ class RunLifecycle:
             return f"The agent {run.agent_name} is not in config.toml. Add it, then redispatch."
         _notify_listeners(self.launch_listeners, run)
         try:
-            self._panes.launch(run, driver)
+            self._panes.launch_run(run, driver)
         except TmuxError as error:
             return f"{run.agent_name} could not start. {error.message} Fix that, then redispatch."
         except OSError as error:
@@ -72,7 +72,7 @@ class RunLifecycle:
     def close_run(self, session: Session, run: Run) -> None:
         """End the run's processes and remove its pane, keeping the log tail."""
         run.log_tail = self._panes.read_log_tail(run)
-        self._panes.remove(run.id)
+        self._panes.remove_run(run.id)
         run.is_open = False
         self.set_status(session, run, RunStatus.EXITED)
 

@@ -48,7 +48,7 @@ class RunPanes:
         """Whether a launcher has taken the run, which happens at most once."""
         return (self._get_run_directory(run.id) / CLAIM_FILE_NAME).exists()
 
-    def launch(self, run: Run, driver: AgentDriver) -> None:
+    def launch_run(self, run: Run, driver: AgentDriver) -> None:
         run_directory = self._get_run_directory(run.id)
         run_directory.mkdir(exist_ok=True)
         request = LaunchRequest(
@@ -81,7 +81,7 @@ class RunPanes:
                 return remove_composer(self.capture_screen(run))
         return run.log_tail
 
-    def remove(self, run_id: str) -> None:
+    def remove_run(self, run_id: str) -> None:
         """End the run's process tree, then remove its session and files."""
         if pane := self.list_panes().get(run_id):
             if not pane.is_dead:

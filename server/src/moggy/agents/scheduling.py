@@ -60,7 +60,7 @@ class DispatchTrigger:
             if self._is_stopped:
                 return
             try:
-                self._dispatcher.synchronize()
+                self._dispatcher.synchronize_runs()
             except OperationalError as error:
                 # Events stay in the spool and cards in the queue, so a later pass applies them.
                 logger.error("Dispatch is paused because the database failed: %s", error.orig)

@@ -129,7 +129,7 @@ class ThreadStore:
 
     def _publish_messages(self, messages: Sequence[AssistantMessage]) -> None:
         for message in messages:
-            self._event_hub.publish(AssistantMessageFrame(message=message))
+            self._event_hub.publish_frame(AssistantMessageFrame(message=message))
 
 
 def _get_answer_row(session: Session, answer_id: str) -> Message:

@@ -140,7 +140,7 @@ class CardService:
                 raise StaleCardError(card)
         with self._publish_lock, self._database.begin() as session:
             project = read_project(session, get_project(session, card.project_id))
-            self._event_hub.publish(CardDeletedFrame(card_id=card_id, project=project))
+            self._event_hub.publish_frame(CardDeletedFrame(card_id=card_id, project=project))
 
     def publish_card(self, card_id: str) -> None:
         if not self._event_hub.connections:
@@ -150,7 +150,7 @@ class CardService:
             if card := session.get(Card, card_id):
                 project = read_project(session, card.project)
                 frame = CardUpdatedFrame(card=CardRead.model_validate(card), project=project)
-                self._event_hub.publish(frame)
+                self._event_hub.publish_frame(frame)
 
     def _record_state(
         self, session: Session, card: Card, from_state: CardState | None, note: str | None

@@ -59,7 +59,7 @@ class EventHub:
         """Handle frames of `frame_class`. A connection's frames are handled in order."""
         self._handlers[frame_class.model_fields["type"].default] = (frame_class, handler)
 
-    def publish(self, frame: ServerFrame) -> None:
+    def publish_frame(self, frame: ServerFrame) -> None:
         for connection in self.connections:
             connection.send(frame)
 

@@ -91,7 +91,7 @@ class CardChangeService:
         with self._database.begin() as session:
             session.add(snapshot)
             self._update_counts(session, get_card(session, run.card_id))
-        self._event_hub.publish(CardChangesRecordedFrame(card_id=run.card_id))
+        self._event_hub.publish_frame(CardChangesRecordedFrame(card_id=run.card_id))
 
     def read_changes(self, card_id: str) -> CardChanges:
         with self._database.begin() as session:
@@ -113,7 +113,7 @@ class CardChangeService:
         repository = use_object_directory(self._open_repository(run), self._get_directory(snapshot))
         return repository, compare_trees(str(snapshot.start_tree_id), str(snapshot.end_tree_id))
 
-    def recover(self) -> None:
+    def recover_snapshots(self) -> None:
         """Complete the snapshots whose turn ended just before the host stopped. Call at start."""
         with self._database.begin() as session:
             runs = session.scalars(select(Run).join(RunSnapshot).where(_IS_RUNNING)).all()

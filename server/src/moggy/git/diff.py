@@ -17,8 +17,9 @@ from moggy.git.changed_files import (
 )
 from moggy.git.errors import StaleDiffError
 from moggy.git.file_content import Side, read_byte_count, read_content
-from moggy.git.file_patch import FilePatch, Listing, read_file_patch, read_listed_patch
+from moggy.git.file_patch import Listing, read_file_patch, read_listed_patch
 from moggy.git.patch import MAX_PATCH_BYTES, count_changed_lines
+from moggy.git.patch_command import FilePatch
 from moggy.git.repository import Repository
 from moggy.git.schemas import DiffContext, DiffImage, DiffKind, FileDiff, GitChange
 

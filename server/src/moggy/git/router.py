@@ -58,7 +58,7 @@ async def _run_git_services(app: FastAPI) -> AsyncIterator[None]:
         state.user_environment,
         state.settings.data_directory / "snapshots",
     )
-    await to_thread(state.card_changes.recover)
+    await to_thread(state.card_changes.recover_snapshots)
     lifecycle = state.dispatcher.lifecycle
     lifecycle.launch_listeners.append(state.card_changes.record_start)
     # A blocked run that the user resumes in its terminal is not launched again.

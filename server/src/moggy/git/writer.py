@@ -89,7 +89,9 @@ class RepositoryWriter:
     def _publish_result(self, project_id: str, request_id: str) -> None:
         with suppress(NotFoundError):  # The host is stopping.
             attempt = self.get_commit_attempt(project_id, request_id)
-            self._event_hub.publish(CommitFinishedFrame(project_id=project_id, attempt=attempt))
+            self._event_hub.publish_frame(
+                CommitFinishedFrame(project_id=project_id, attempt=attempt)
+            )
 
 
 async def _retry_while_locked(operation: Callable[[], Result], deadline: float) -> Result:

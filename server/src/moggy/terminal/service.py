@@ -52,7 +52,7 @@ class TabService:
         with self._publication_lock, suppress(NotFoundError):
             if self._event_hub.connections:
                 tabs = self.list_tabs(project_id)
-                self._event_hub.publish(TerminalTabsFrame(project_id=project_id, tabs=tabs))
+                self._event_hub.publish_frame(TerminalTabsFrame(project_id=project_id, tabs=tabs))
 
     def reopen_main_tab(self, project_id: str) -> None:
         self._closed_main_project_ids.discard(project_id)
@@ -66,7 +66,7 @@ class TabService:
             self._get_open_run(tab_id)
             if (pane := self._tmux.list_panes().get(tab_id)) is None:
                 # A run is listed before its session exists. This waits for a launch under way.
-                self._dispatcher.synchronize()
+                self._dispatcher.synchronize_runs()
                 pane = self._tmux.list_panes().get(tab_id)
         if pane is None:
             raise _create_not_found_error()

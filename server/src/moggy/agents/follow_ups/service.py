@@ -147,7 +147,7 @@ class FollowUpService:
         task = asyncio.create_task(self._run_job(job))
         self._tasks.add(task)
         task.add_done_callback(self._tasks.discard)
-        self._event_hub.publish(FollowUpUpdatedFrame(follow_up=job.follow_up))
+        self._event_hub.publish_frame(FollowUpUpdatedFrame(follow_up=job.follow_up))
         return job.follow_up
 
     async def _run_job(self, job: _AnswerJob) -> None:
@@ -164,7 +164,7 @@ class FollowUpService:
         # A full disk must not lose the answer or leave the question pending for good.
         while not await asyncio.to_thread(self._store_result, follow_up):  # noqa: ASYNC110
             await asyncio.sleep(STORE_RETRY_SECONDS)
-        self._event_hub.publish(FollowUpUpdatedFrame(follow_up=follow_up))
+        self._event_hub.publish_frame(FollowUpUpdatedFrame(follow_up=follow_up))
 
     def _store_result(self, follow_up: FollowUpRead) -> bool:
         values = follow_up.model_dump(
