@@ -69,6 +69,11 @@ const styles = StyleSheet.create({
   form: { gap: 10, marginTop: 16 },
   input: { minHeight: 76, maxHeight: 180 },
   // On a short window the form rests at the height of the cat button.
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginRight: ASSISTANT_BUTTON_SIZE },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    gap: 8,
+    marginRight: ASSISTANT_BUTTON_SIZE,
+  },
   submit: { minWidth: 120, maxWidth: '100%' },
 });

@@ -4,7 +4,7 @@ import type { CardCounts } from '../../api/generated';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { GUTTER, RADII } from '../../theme/measures';
+import { GUTTER, RADII, TOUCH_TARGET } from '../../theme/measures';
 import { createStyleHook } from '../../theme/useTheme';
 import { COLUMN_STATES, getColumnCount, STATE_APPEARANCE } from './cardAppearance';
 
@@ -55,7 +55,7 @@ const useStyles = createStyleHook(palette => ({
   strip: { flexDirection: 'row', marginHorizontal: GUTTER, marginTop: 8, marginBottom: 2 },
   tab: {
     flexGrow: 1,
-    minWidth: 52,
+    minWidth: TOUCH_TARGET,
     alignItems: 'center',
     gap: 2,
     paddingVertical: 8,
