@@ -34,7 +34,8 @@ def test_watching_during_output_has_no_gap_or_duplicate(viewer, connect_viewer):
 
     new_viewer.watch_tab(viewer.tab_id)
     snapshot_numbers = [int(number) for number in re.findall(r"\nline(\d+)", new_viewer.text)]
-    new_viewer.text = ""
+    # printf writes the line feed separately, so the snapshot can fall between it and its line.
+    new_viewer.text = "\n"
     new_viewer.wait_for_text("line500\r")
 
     assert snapshot_numbers + list_line_numbers(new_viewer.text) == list(range(1, 501))
