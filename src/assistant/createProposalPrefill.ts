@@ -14,8 +14,9 @@ function extractFirstSentence(text: string): string {
 /** Turns an answer into a proposal that the host accepts as it is. */
 export function createProposalPrefill(answerText: string): ProposalPrefill {
   const text = convertToPlainText(answerText).replace(INVISIBLE_CHARACTER, '');
+  // The ellipsis takes the last character.
   return {
-    title: truncateText(extractFirstSentence(text), MAX_TITLE_LENGTH),
-    description: truncateText(text, MAX_DESCRIPTION_LENGTH),
+    title: truncateText(extractFirstSentence(text), MAX_TITLE_LENGTH - 1),
+    description: truncateText(text, MAX_DESCRIPTION_LENGTH - 1),
   };
 }

@@ -17,10 +17,8 @@ export function flattenText(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
-/** Returns at most `maxLength` code points. A cut text ends with `suffix`. */
+/** Cuts `text` after `maxLength` code points, and then appends `suffix`. */
 export function truncateText(text: string, maxLength: number, suffix = '…'): string {
   const codePoints = [...text];
-  return codePoints.length > maxLength
-    ? codePoints.slice(0, maxLength - countCharacters(suffix)).join('') + suffix
-    : text;
+  return codePoints.length > maxLength ? codePoints.slice(0, maxLength).join('') + suffix : text;
 }
